@@ -1,0 +1,27 @@
+from typing import Literal
+from uuid import UUID
+
+from earword.dictionary.schemas import PartOfSpeech
+from earword.schemas import CamelModel
+
+WordStage = Literal["new", "learning", "learned"]
+
+MIN_LESSON_WORD_COUNT = 3
+MAX_LESSON_WORD_COUNT = 10
+
+
+class LessonWord(CamelModel):
+    """Snapshot of what a lesson teaches about one word, with the learner's edits applied."""
+
+    word_id: UUID
+    headword: str
+    part_of_speech: PartOfSpeech | None = None
+    definition: str
+    examples: list[str] = []
+    collocations: list[str] = []
+    usage_note: str | None = None
+    dialogue: list[str] = []
+    phonemes: str | None = None
+    ipa: str | None = None
+    stage: WordStage = "new"
+    lapses: int = 0
