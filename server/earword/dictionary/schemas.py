@@ -25,7 +25,7 @@ class Sense(CamelModel):
     part_of_speech: PartOfSpeech
     definition: str
     examples: list[str]
-    collocations: list[str] = []
+    collocations: list[str] = Field(default=[])
     usage_note: str | None = None
     dialogue: list[str] = Field(default=[], description="Two turns, or empty.")
     phonemes: str | None = Field(

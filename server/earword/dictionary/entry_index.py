@@ -1,0 +1,59 @@
+"""In-memory indexes of the learner dictionary's entries."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Sequence
+
+from earword.dictionary.entry_files import StoredEntry
+from earword.dictionary.lookup_keys import (
+    OBJECT_PLACEHOLDERS,
+    build_key,
+    generalize_pronouns,
+    remove_tokens,
+    split_prefix,
+)
+
+PUNCTUATION_TO_SPACE = str.maketrans(dict.fromkeys(',.?!:;"-', " "))
+
+
+class EntryIndex:
+    def __init__(self, entries: Sequence[StoredEntry]) -> None:
+        self.entries_by_key = {build_key(entry.headword): entry for entry in entries}
+        self._keys_by_joined_key = {key.replace(" ", ""): key for key in self.entries_by_key}
+        self._entries_by_phrase_key = {
+            phrase_key: entry
+            for key, entry in self.entries_by_key.items()
+            for phrase_key in _build_phrase_keys(key)
+        }
+        self._examples_by_token: dict[str, list[str]] = defaultdict(list)
+        for entry in entries:
+            for sense in entry.senses:
+                for example in sense.examples:
+                    for token in set(split_tokens(example)):
+                        self._examples_by_token[token].append(example)
+
+    def find_entry(self, key: str) -> StoredEntry | None:
+        return self.entries_by_key.get(key) or self._entries_by_phrase_key.get(
+            generalize_pronouns(key)
+        )
+
+    def find_compound_key(self, key: str) -> str | None:
+        """Return the key that differs from `key` only in spaces: "well being" for "wellbeing"."""
+        return self._keys_by_joined_key.get(key.replace(" ", ""))
+
+    def find_examples(self, token: str) -> list[str]:
+        """Return the example sentences that contain the lowercase `token`."""
+        return self._examples_by_token.get(token, [])
+
+
+def split_tokens(sentence: str) -> list[str]:
+    return sentence.lower().translate(PUNCTUATION_TO_SPACE).split()
+
+
+def _build_phrase_keys(key: str) -> Iterator[str]:
+    """Yield the keys of a phrase with generalized pronouns, and without its optional tokens."""
+    if " " not in key:
+        return
+    for phrase in (key, split_prefix(key)[1]):
+        for variant in (phrase, remove_tokens(phrase, OBJECT_PLACEHOLDERS)):
+            if " " in variant:  # "must" alone is not the phrase "a must".
+                yield generalize_pronouns(variant)
