@@ -1,0 +1,114 @@
+"""Runs flite and Festival. Each engine writes one WAV file per request."""
+
+import subprocess
+from collections.abc import Sequence
+from dataclasses import dataclass
+from pathlib import Path
+from typing import Protocol
+
+from earword.speech.phonemes import get_phone_name, get_stress_level, is_vowel, split_syllables
+from earword.speech.settings import VoiceName
+from earword.speech.synthesizer import SpeechError
+
+ENGINE_TIMEOUT_SEC = 60
+SLOW_SPEECH_RATE = 0.75
+# Lisp cells. The default heap of ten million cells costs 327 MB per process.
+FESTIVAL_HEAP_SIZE = 1_000_000
+
+Lexicon = dict[str, list[str]]
+
+
+@dataclass(frozen=True)
+class EngineRequest:
+    sanitized_text: str
+    is_slow: bool
+    output_path: Path
+
+
+class SpeechEngine(Protocol):
+    def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None: ...
+
+
+@dataclass(frozen=True)
+class FliteEngine:
+    voice: str
+
+    def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
+        # A lexicon file rather than SSML: in SSML mode flite drops a final one-word sentence
+        # and the punctuation after a <phoneme> element.
+        lexicon_path = requests[0].output_path.with_suffix(".lex")
+        lexicon_path.write_text(
+            "".join(
+                f"{token} : {_format_flite_phones(phonemes)}\n"
+                for token, phonemes in lexicon.items()
+            )
+        )
+        for request in requests:
+            command = ["flite", "-voice", self.voice, "-add_lex", str(lexicon_path)]
+            if request.is_slow:
+                command += ["--setf", f"duration_stretch={1 / SLOW_SPEECH_RATE:.2f}"]
+            _run_engine([*command, "-t", request.sanitized_text, "-o", str(request.output_path)])
+
+
+@dataclass(frozen=True)
+class FestivalEngine:
+    voice: str
+    heap_size: int = FESTIVAL_HEAP_SIZE
+
+    def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
+        statements = [f"(voice_{self.voice})", "(set! base_params hts_engine_params)"]
+        statements += [
+            f'(lex.add.entry \'("{token}" nil ({_format_festival_syllables(phonemes)})))'
+            for token, phonemes in lexicon.items()
+        ]
+        for request in requests:
+            rate = SLOW_SPEECH_RATE if request.is_slow else 1.0
+            statements += [
+                f'(set! hts_engine_params (cons \'("-r" {rate}) base_params))',
+                f'(utt.save.wave (SynthText "{request.sanitized_text}")'
+                f' "{request.output_path}" \'riff)',
+            ]
+        script_path = requests[0].output_path.with_suffix(".scm")
+        script_path.write_text("\n".join(statements))
+        _run_engine(["festival", "--heap", str(self.heap_size), "--batch", str(script_path)])
+
+
+def create_engine(voice_name: VoiceName) -> SpeechEngine:
+    engine_name, voice = voice_name.split(":")
+    return FliteEngine(voice) if engine_name == "flite" else FestivalEngine(voice)
+
+
+def _format_flite_phones(phonemes: list[str]) -> str:
+    return " ".join(
+        get_phone_name(phoneme) + (str(get_stress_level([phoneme])) if is_vowel(phoneme) else "")
+        for phoneme in phonemes
+    )
+
+
+def _format_festival_syllables(phonemes: list[str]) -> str:
+    return " ".join(
+        f"(({' '.join(map(get_phone_name, syllable))}) {get_stress_level(syllable)})"
+        for syllable in split_syllables(phonemes)
+    )
+
+
+def _run_engine(command: list[str]) -> None:
+    program = command[0]
+    try:
+        subprocess.run(
+            command,
+            stdin=subprocess.DEVNULL,
+            capture_output=True,
+            check=True,
+            timeout=ENGINE_TIMEOUT_SEC,
+        )
+    except FileNotFoundError as error:
+        raise SpeechError(
+            f"{program} is not installed; install it, or set EARWORD_NARRATOR_VOICE and "
+            "EARWORD_SECOND_VOICE to voices of an installed engine"
+        ) from error
+    except subprocess.TimeoutExpired as error:
+        raise SpeechError(f"{program} timed out after {ENGINE_TIMEOUT_SEC} s") from error
+    except subprocess.CalledProcessError as error:
+        output = error.stderr.decode(errors="replace").strip()
+        raise SpeechError(f"{program} exited with status {error.returncode}: {output}") from error
