@@ -15,8 +15,8 @@ CONSONANTS = {
     "SH": "ʃ", "T": "t", "TH": "θ", "V": "v", "W": "w", "Y": "j", "Z": "z", "ZH": "ʒ",
 }  # fmt: skip
 ONSET_CLUSTERS = {
-    "B L", "B R", "B Y", "D R", "D W", "F L", "F R", "F Y", "G L", "G R", "G W", "G Y", "HH W",
-    "HH Y", "K L", "K R", "K W", "K Y", "M Y", "P L", "P R", "P Y", "S F", "S K", "S K L", "S K R",
+    "B L", "B R", "B Y", "D R", "F L", "F R", "F Y", "G L", "G R", "G W", "G Y", "HH W",
+    "HH Y", "K L", "K R", "K W", "K Y", "M Y", "P L", "P R", "P Y", "S K", "S K L", "S K R",
     "S K W", "S K Y", "S L", "S M", "S N", "S P", "S P L", "S P R", "S P Y", "S T", "S T R", "S W",
     "SH R", "T R", "T W", "TH R", "V Y",
 }  # fmt: skip
@@ -44,7 +44,7 @@ def _convert_token(token: list[str], has_stress_marks: bool) -> str:
     for index, phoneme in enumerate(phonemes):
         if not is_vowel(phoneme):
             continue
-        if has_stress_marks and phoneme[-1] in STRESS_MARKS:
+        if has_stress_marks and _is_stress_marked(phonemes, index):
             onset_index = _find_onset_index(phonemes, consonant_start_index, index)
             symbols[onset_index] = STRESS_MARKS[phoneme[-1]] + symbols[onset_index]
             # A secondary stress after the primary stress is predictable, so it is not marked.
@@ -53,10 +53,19 @@ def _convert_token(token: list[str], has_stress_marks: bool) -> str:
     return "".join(symbols).replace("rˈr", "ˈr").replace("rr", "r")
 
 
+def _is_stress_marked(phonemes: list[str], vowel_index: int) -> bool:
+    """CMUdict stresses the prefixes of "increase" and "impress", which dictionaries do not."""
+    next_vowel = next(filter(is_vowel, phonemes[vowel_index + 1 :]), "")
+    is_weak_prefix = phonemes[vowel_index] == "IH2" and next_vowel.endswith("1")
+    return phonemes[vowel_index][-1] in STRESS_MARKS and not is_weak_prefix
+
+
 def _find_onset_index(phonemes: list[str], consonant_start_index: int, vowel_index: int) -> int:
     """Return the start of the longest consonant cluster that can begin the vowel's syllable."""
     if consonant_start_index == 0:
         return 0
+    if consonant_start_index == 1 and phonemes[0].startswith("AW") and phonemes[1] == "T":
+        consonant_start_index = 2  # The prefix "out" keeps its t: ˌaʊtˈweɪ.
     indexes = range(consonant_start_index, vowel_index)
     onset_indexes = (index for index in indexes if " ".join(phonemes[index:vowel_index]) in ONSETS)
     return next(onset_indexes, vowel_index)
