@@ -1,0 +1,76 @@
+import type { SignInRequest } from "@/api/types";
+
+export type Unsubscribe = () => void;
+
+export type SqlParameter = string | number | null;
+
+export interface SqlExecutor {
+  /** Runs a script of statements without parameters. */
+  execute(script: string): Promise<void>;
+  run(statement: string, parameters?: SqlParameter[]): Promise<void>;
+  query<Row>(statement: string, parameters?: SqlParameter[]): Promise<Row[]>;
+}
+
+export interface SqlConnection extends SqlExecutor {
+  close(): Promise<void>;
+}
+
+export interface SqlDriver {
+  open(fileName: string): Promise<SqlConnection>;
+  delete(fileName: string): Promise<void>;
+}
+
+export interface HttpTransport {
+  apiUrl: string;
+  fetch(request: Request, options: RequestInit): Promise<Response>;
+  /** Null for a server without live updates; the app then relies on polling. */
+  openWebSocket: ((url: string) => WebSocket) | null;
+}
+
+export interface SecretStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  delete(key: string): Promise<void>;
+}
+
+export interface IdentityProvider {
+  /** Resolves to null when the learner cancels or the provider refuses. */
+  authorize(): Promise<SignInRequest | null>;
+}
+
+export interface NetworkState {
+  isOnline: boolean;
+  isCellular: boolean;
+}
+
+export interface NetworkMonitor {
+  getState(): Promise<NetworkState>;
+  subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+}
+
+export interface AppLifecycle {
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface Haptics {
+  playTick(): void;
+  playSuccess(): void;
+}
+
+export interface Clipboard {
+  setText(text: string): Promise<void>;
+}
+
+/** Everything that the app needs from the device. An entry point supplies the implementations. */
+export interface Adapters {
+  appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
+  createId(): string;
+  getNow(): Date;
+  haptics: Haptics;
+  http: HttpTransport;
+  identityProvider: IdentityProvider;
+  networkMonitor: NetworkMonitor;
+  secretStore: SecretStore;
+  sqlDriver: SqlDriver;
+}

@@ -1,0 +1,13 @@
+import type { Adapters } from "../adapters";
+import { basicAdapters } from "./basicAdapters";
+import { secretStore } from "./secretStore";
+
+/** The adapters that an entry point chooses together with its server. */
+export type ServerAdapterName = "http" | "identityProvider";
+
+export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
+  return {
+    ...basicAdapters,
+    secretStore,
+  };
+}

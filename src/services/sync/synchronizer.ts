@@ -1,0 +1,107 @@
+import PQueue from "p-queue";
+import { createStore } from "zustand/vanilla";
+
+import { readBody } from "@/api/client";
+import type { PullResponse } from "@/api/types";
+import type { DataScope } from "@/storage/database";
+import { deleteOperations, getPendingOperations } from "@/storage/outboxRepository";
+import { getStaleScheduleWordIds, replaySchedules } from "@/storage/scheduleRepository";
+import { SYNC_CURSOR } from "@/storage/storedValues";
+import { getValue, setValue } from "@/storage/valueRepository";
+
+import type { ServiceContext } from "../context";
+import { enqueueReupload } from "./reupload";
+import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
+
+const PUSH_BATCH_SIZE = 250;
+const REPLAY_BATCH_SIZE = 500;
+
+/** The sync protocol. `SyncScheduler` decides when it runs. */
+export class Synchronizer {
+  /** `pullFraction` is set only during a pull of several pages. */
+  readonly store = createStore<{ pullFraction: number | null }>(() => ({ pullFraction: null }));
+  private readonly queue = new PQueue({ concurrency: 1 });
+
+  constructor(private readonly context: Pick<ServiceContext, "adapters" | "api" | "database">) {}
+
+  pushOutbox(): Promise<void> {
+    return this.queue.add(() => this.push());
+  }
+
+  synchronize(): Promise<void> {
+    return this.queue.add(async () => {
+      try {
+        await this.push();
+        await this.pull();
+        await this.replayStaleSchedules();
+      } finally {
+        this.store.setState({ pullFraction: null });
+      }
+    });
+  }
+
+  private async push(): Promise<void> {
+    const { api, database } = this.context;
+    for (;;) {
+      const operations = await database.read((sql) => getPendingOperations(sql, PUSH_BATCH_SIZE));
+      if (operations.length === 0) return;
+      const { results } = await readBody(api.POST("/sync/push", { body: { operations } }));
+      const rejectedRows = getRejectedRows(results);
+      await database.write(getChangedScopes(rejectedRows), async (sql) => {
+        await deleteOperations(
+          sql,
+          operations.map((operation) => operation.operationId),
+        );
+        await saveServerRows(sql, rejectedRows);
+      });
+    }
+  }
+
+  private async pull(): Promise<void> {
+    const { api, database } = this.context;
+    for (;;) {
+      const cursor = await database.read((sql) => getValue(sql, SYNC_CURSOR));
+      const query = { sinceRevision: cursor.revision };
+      const page = await readBody(api.GET("/sync/pull", { params: { query } }));
+      if (cursor.epoch !== null && cursor.epoch !== page.epoch) {
+        await this.restartInEpoch(page.epoch);
+        continue;
+      }
+      if (page.revision !== cursor.revision || cursor.epoch === null) await this.savePage(page);
+      if (!page.hasMore) return;
+      this.store.setState({ pullFraction: page.revision / page.latestRevision });
+    }
+  }
+
+  private savePage(page: PullResponse): Promise<void> {
+    return this.context.database.write(getChangedScopes(page), async (sql) => {
+      await saveServerRows(sql, page);
+      await setValue(sql, SYNC_CURSOR, { epoch: page.epoch, revision: page.revision });
+    });
+  }
+
+  private async restartInEpoch(epoch: string): Promise<void> {
+    await this.context.database.write([], async (sql) => {
+      await enqueueReupload(sql, this.context.adapters.createId);
+      await setValue(sql, SYNC_CURSOR, { epoch, revision: 0 });
+    });
+    await this.push();
+  }
+
+  private async replayStaleSchedules(): Promise<void> {
+    const { database } = this.context;
+    for (;;) {
+      const wordIds = await database.read((sql) => getStaleScheduleWordIds(sql, REPLAY_BATCH_SIZE));
+      if (wordIds.length === 0) return;
+      await database.write(["words"], (sql) => replaySchedules(sql, wordIds));
+    }
+  }
+}
+
+function getChangedScopes(rows: ServerRows): DataScope[] {
+  const scopes: DataScope[] = [];
+  if (rows.words.length > 0) scopes.push("words");
+  if (rows.lessons.length > 0) scopes.push("lessons");
+  if (rows.settings) scopes.push("values");
+  return scopes;
+}

@@ -1,0 +1,52 @@
+import { AccountService } from "./accountService";
+import type { BackgroundService, ServiceContext } from "./context";
+import { EnrichmentQueue } from "./enrichmentQueue";
+import { GenerationMonitor } from "./generationMonitor";
+import { LessonService } from "./lessonService";
+import { ReviewService } from "./reviewService";
+import { SettingsService } from "./settingsService";
+import { LiveUpdates } from "./sync/liveUpdates";
+import { Synchronizer } from "./sync/synchronizer";
+import { SyncScheduler } from "./sync/syncScheduler";
+import { WordService } from "./wordService";
+
+export interface UserServices extends ServiceContext {
+  account: AccountService;
+  enrichment: EnrichmentQueue;
+  lessons: LessonService;
+  reviews: ReviewService;
+  settings: SettingsService;
+  synchronizer: Synchronizer;
+  words: WordService;
+  /** Started in this order and stopped in reverse. */
+  backgroundServices: BackgroundService[];
+}
+
+export function createUserServices(context: ServiceContext): UserServices {
+  const synchronizer = new Synchronizer(context);
+  const syncScheduler = new SyncScheduler(context, synchronizer);
+  const account = new AccountService(context);
+  const enrichment = new EnrichmentQueue(context, synchronizer);
+  const reviews = new ReviewService(context);
+  const lessons = new LessonService(context, synchronizer, reviews);
+  const words = new WordService(context, reviews);
+  const settings = new SettingsService(context);
+  return {
+    ...context,
+    account,
+    enrichment,
+    lessons,
+    reviews,
+    settings,
+    synchronizer,
+    words,
+    backgroundServices: [
+      context.connectivity,
+      syncScheduler,
+      new LiveUpdates(context, () => syncScheduler.requestSync()),
+      account,
+      enrichment,
+      new GenerationMonitor(context, lessons),
+    ],
+  };
+}

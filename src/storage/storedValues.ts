@@ -1,0 +1,23 @@
+import type { Account, SettingsRecord } from "@/api/types";
+
+import type { StoredValue } from "./valueRepository";
+
+/** Synced between devices: change them with `SettingsService.update`. */
+export const SETTINGS: StoredValue<SettingsRecord> = {
+  key: "settings",
+  defaultValue: {
+    reminderStart: "09:00",
+    reminderEnd: "20:00",
+    maxRemindersPerDay: 3,
+    defaultSpeed: 1,
+    autoplayNextLesson: false,
+  },
+};
+
+/** The latest response of `GET /account`. */
+export const ACCOUNT: StoredValue<Account | null> = { key: "account", defaultValue: null };
+
+export const SYNC_CURSOR: StoredValue<{ epoch: string | null; revision: number }> = {
+  key: "syncCursor",
+  defaultValue: { epoch: null, revision: 0 },
+};
