@@ -74,23 +74,23 @@ class UpdateSettingsOperation(BaseOperation):
     fields: SettingsFields
 
 
-def discard_invalid_value(value: object, handler: ValidatorFunctionWrapHandler) -> object:
+def parse_uuid_or_nil(value: object, handler: ValidatorFunctionWrapHandler) -> object:
     try:
         return handler(value)
     except ValidationError:
-        return None
+        return NIL_UUID
 
 
-LenientUuid = Annotated[UUID | None, WrapValidator(discard_invalid_value)]
+LenientUuid = Annotated[UUID, WrapValidator(parse_uuid_or_nil)]
 
 
 class MalformedOperation(CamelModel):
-    """The readable identifiers of an operation that failed validation."""
+    """The readable identifiers of an operation that failed validation; others are nil."""
 
-    operation_id: LenientUuid = None
+    operation_id: LenientUuid = NIL_UUID
     type: object = None
-    word_id: LenientUuid = None
-    lesson_id: LenientUuid = None
+    word_id: LenientUuid = NIL_UUID
+    lesson_id: LenientUuid = NIL_UUID
 
 
 def parse_operation(value: object, handler: ValidatorFunctionWrapHandler) -> object:

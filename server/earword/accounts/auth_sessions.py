@@ -1,0 +1,68 @@
+"""A session token is a JWT that names a row. The row holds the expiry, so it can slide."""
+
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from pydantic import SecretStr
+from sqlalchemy import delete
+from sqlalchemy.orm import Session
+
+from earword.accounts.models import AuthSessionRow, DeletedUserRow
+from earword.errors import AccountDeletedError, UnauthorizedError
+
+SESSION_LIFETIME = timedelta(days=90)
+# Extending the expiry on every request would turn each read into a write.
+SESSION_EXTENSION_INTERVAL = timedelta(days=1)
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "earword:session"
+
+
+@dataclass(frozen=True)
+class SessionClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def create_auth_session(session: Session, user_id: UUID, secret_key: SecretStr) -> str:
+    """Return the new session's token."""
+    session_id = uuid4()
+    expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    session.add(AuthSessionRow(user_id=user_id, id=session_id, expires_at=expires_at))
+    payload = {"sub": str(user_id), "sid": str(session_id), "aud": TOKEN_AUDIENCE}
+    return jwt.encode(payload, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
+    try:
+        payload = jwt.decode(
+            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("The session token is invalid.") from error
+    return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+
+
+def verify_auth_session(session: Session, claims: SessionClaims) -> None:
+    """Raise unless the session is active, and extend its expiry."""
+    now = datetime.now(UTC)
+    auth_session = session.get(AuthSessionRow, (claims.user_id, claims.session_id))
+    if auth_session is None or auth_session.expires_at <= now:
+        if session.get(DeletedUserRow, claims.user_id):
+            raise AccountDeletedError("The account was deleted.")
+        raise UnauthorizedError("The session has expired or was revoked.")
+    if auth_session.expires_at < now + SESSION_LIFETIME - SESSION_EXTENSION_INTERVAL:
+        auth_session.expires_at = now + SESSION_LIFETIME
+
+
+def revoke_auth_session(session: Session, claims: SessionClaims) -> None:
+    session.execute(delete(AuthSessionRow).filter_by(user_id=claims.user_id, id=claims.session_id))
+
+
+def revoke_all_auth_sessions(session: Session, user_id: UUID) -> None:
+    session.execute(delete(AuthSessionRow).filter_by(user_id=user_id))
+
+
+def delete_expired_auth_sessions(session: Session) -> None:
+    session.execute(delete(AuthSessionRow).where(AuthSessionRow.expires_at <= datetime.now(UTC)))

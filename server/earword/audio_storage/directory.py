@@ -1,0 +1,47 @@
+import shutil
+from datetime import UTC, datetime
+from pathlib import Path
+
+import jwt
+from pydantic import SecretStr
+
+from earword.audio_storage.storage import AUDIO_URL_LIFETIME
+from earword.errors import NotFoundError
+
+TOKEN_ALGORITHM = "HS256"
+TOKEN_AUDIENCE = "earword:audio"
+
+
+class DirectoryAudioStorage:
+    """Stores files in a directory that the API and the workers share; the API serves them."""
+
+    def __init__(self, directory: Path, secret_key: SecretStr) -> None:
+        self._directory = directory
+        self._secret_key = secret_key.get_secret_value()
+
+    def save_file(self, audio_key: str, source_path: Path) -> None:
+        # No URL names the key until the copy has finished, so it needs no staging file.
+        self._directory.mkdir(parents=True, exist_ok=True)
+        shutil.copyfile(source_path, self._directory / audio_key)
+
+    def delete_file(self, audio_key: str) -> None:
+        (self._directory / audio_key).unlink(missing_ok=True)
+
+    def create_signed_url(self, audio_key: str, api_base_url: str) -> str:
+        expires_at = datetime.now(UTC) + AUDIO_URL_LIFETIME
+        payload = {"sub": audio_key, "aud": TOKEN_AUDIENCE, "exp": expires_at}
+        token = jwt.encode(payload, self._secret_key, TOKEN_ALGORITHM)
+        return f"{api_base_url.rstrip('/')}/audio/{audio_key}?token={token}"
+
+    def resolve_signed_path(self, audio_key: str, token: str) -> Path:
+        try:
+            jwt.decode(
+                token,
+                self._secret_key,
+                [TOKEN_ALGORITHM],
+                audience=TOKEN_AUDIENCE,
+                subject=audio_key,
+            )
+        except jwt.InvalidTokenError as error:
+            raise NotFoundError("The audio URL is invalid or has expired.") from error
+        return self._directory / audio_key

@@ -1,0 +1,52 @@
+"""Celery's connection to its broker: the PostgreSQL database, or Redis if configured."""
+
+from celery import Celery
+from kombu import Queue
+from kombu.transport.sqlalchemy import Transport as SqlTransport
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from earword.database import CONNECT_TIMEOUT_SEC, parse_database_url
+from earword.settings import DatabaseSettings
+
+TASK_QUEUE_NAME = "earword"
+SQL_POLLING_INTERVAL_SEC = 0.1
+
+
+def create_celery_app(settings: DatabaseSettings) -> Celery:
+    celery_app = Celery("earword", set_as_current=False)
+    celery_app.conf.update(
+        task_default_queue=TASK_QUEUE_NAME,
+        task_ignore_result=True,
+        broker_connection_retry_on_startup=True,
+        broker_connection_max_retries=None,
+        worker_enable_remote_control=False,
+    )
+    if settings.redis_url:
+        celery_app.conf.update(
+            broker_url=settings.redis_url,
+            broker_transport_options={"socket_connect_timeout": CONNECT_TIMEOUT_SEC},
+            # A busy worker must not reserve a lesson that an idle worker could start.
+            worker_disable_prefetch=True,
+        )
+    else:
+        # This transport passes broker_transport_options to create_engine(), which rejects
+        # polling_interval.
+        SqlTransport.polling_interval = SQL_POLLING_INTERVAL_SEC
+        database_url = parse_database_url(settings.database_url)
+        celery_app.conf.update(
+            broker_url=f"sqla+{database_url.render_as_string(hide_password=False)}",
+            broker_transport_options={"pool_pre_ping": True},
+        )
+    return celery_app
+
+
+def declare_task_queue(settings: DatabaseSettings) -> None:
+    """Create the broker's tables and queue; processes that start together would race to."""
+    with create_celery_app(settings).connection_for_write() as connection:
+        Queue(TASK_QUEUE_NAME, channel=connection.channel()).declare()
+
+
+def delete_delivered_messages(session: Session) -> None:
+    """The PostgreSQL transport only marks a delivered message as invisible."""
+    session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))

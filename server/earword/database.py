@@ -1,0 +1,101 @@
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
+from datetime import datetime
+from typing import Any, ClassVar, TypeVar
+from uuid import UUID
+
+from pydantic import TypeAdapter
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    DateTime,
+    Dialect,
+    MetaData,
+    Text,
+    TypeDecorator,
+    Uuid,
+    any_,
+    create_engine,
+    literal,
+    make_url,
+)
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.engine import Engine
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, sessionmaker
+
+from earword.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SEC = 5
+POOL_TIMEOUT_SEC = 10
+
+SessionFactory = sessionmaker[Session]
+Value = TypeVar("Value")
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {datetime: DateTime(timezone=True), str: Text}
+
+
+class PydanticJson(TypeDecorator[Value]):
+    """A JSONB column that holds a `value_type`. Assign a new value; mutation is not tracked."""
+
+    impl = JSONB(none_as_null=True)
+    cache_ok = True
+
+    def __init__(self, value_type: type[Value]) -> None:
+        super().__init__()
+        self.value_type = value_type
+        self.adapter = TypeAdapter(value_type)
+
+    def process_bind_param(self, value: Value | None, dialect: Dialect) -> object:
+        return None if value is None else self.adapter.dump_python(value, mode="json")
+
+    def process_result_value(self, value: object, dialect: Dialect) -> Value | None:
+        return None if value is None else self.adapter.validate_python(value)
+
+
+def is_any_of(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like IN, but with one array parameter, so that every batch size shares one statement."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(settings: DatabaseSettings) -> Engine:
+    return create_engine(
+        parse_database_url(settings.database_url),
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SEC,
+        # Replaces connections that a PostgreSQL restart closed.
+        pool_pre_ping=True,
+        # Keeps email addresses and learners' text out of logged errors.
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC},
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+@contextmanager
+def begin_command_session() -> Iterator[Session]:
+    """Run a console command's transaction on the database at DATABASE_URL."""
+    engine = create_database_engine(DatabaseSettings())
+    try:
+        with create_session_factory(engine).begin() as session:
+            yield session
+    finally:
+        engine.dispose()

@@ -1,0 +1,19 @@
+"""The API in production: `uvicorn --factory earword.production_api:create_production_app`."""
+
+from fastapi import FastAPI
+
+from earword.accounts.mail import create_mailer
+from earword.accounts.oidc import OidcIdentityProvider
+from earword.adapters import create_api_adapters
+from earword.app import create_app
+from earword.settings import OidcSettings, ServerSettings, SmtpSettings
+
+
+def create_production_app() -> FastAPI:
+    settings = ServerSettings()
+    adapters = create_api_adapters(
+        settings,
+        identity_provider=OidcIdentityProvider(OidcSettings()),
+        mailer=create_mailer(SmtpSettings()),
+    )
+    return create_app(settings, adapters)

@@ -1,0 +1,91 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, bindparam, func, select, update
+from sqlalchemy.orm import Session
+
+from earword.accounts.models import UserRow
+from earword.errors import AccountDeletedError
+from earword.lessons.models import LessonRow
+from earword.lessons.schemas import LessonRecord
+from earword.sync.models import SyncEpochRow
+from earword.sync.schemas import PullResponse
+from earword.words.models import ReviewEventRow, WordRow
+from earword.words.schemas import ReviewEventRecord, WordRecord
+
+WORD_PAGE_SIZE = 2_000
+REVIEW_EVENT_PAGE_SIZE = 10_000
+LESSON_PAGE_SIZE = 500
+
+SyncedTable = type[WordRow] | type[ReviewEventRow] | type[LessonRow]
+
+
+def is_changed(table: SyncedTable) -> ColumnElement[bool]:
+    is_newer = table.revision > bindparam("since_revision", type_=BigInteger)
+    return (table.user_id == bindparam("user_id")) & is_newer
+
+
+def is_in_page(table: SyncedTable) -> ColumnElement[bool]:
+    return is_changed(table) & (table.revision <= bindparam("end_revision", type_=BigInteger))
+
+
+def select_full_page_end(table: SyncedTable, page_size: int) -> ScalarSelect[int]:
+    """Select the revision at which the table fills a page, or NULL if it does not."""
+    statement = select(table.revision).where(is_changed(table)).order_by(table.revision)
+    return statement.offset(page_size - 1).limit(1).scalar_subquery()
+
+
+# Built once, because most requests are pulls that find nothing and run only this statement.
+SELECT_PAGE_HEADER = select(
+    select(SyncEpochRow.epoch).scalar_subquery().label("epoch"),
+    UserRow.settings,
+    UserRow.settings_revision,
+    UserRow.revision.label("latest_revision"),
+    func.least(
+        UserRow.revision,
+        select_full_page_end(WordRow, WORD_PAGE_SIZE),
+        select_full_page_end(ReviewEventRow, REVIEW_EVENT_PAGE_SIZE),
+        select_full_page_end(LessonRow, LESSON_PAGE_SIZE),
+    ).label("end_revision"),
+).where(UserRow.id == bindparam("user_id"))
+SELECT_WORDS = select(WordRow.__table__).where(is_in_page(WordRow)).order_by(WordRow.revision)
+SELECT_REVIEW_EVENTS = (
+    select(ReviewEventRow.__table__)
+    .where(is_in_page(ReviewEventRow))
+    .order_by(ReviewEventRow.revision)
+)
+SELECT_LESSONS = select(LessonRow).where(is_in_page(LessonRow)).order_by(LessonRow.revision)
+
+
+def load_changes(session: Session, user_id: UUID, since_revision: int) -> PullResponse:
+    """Return the next page of rows whose revision is above since_revision.
+
+    It needs no snapshot: a row written meanwhile moves above end_revision, into a later pull.
+    """
+    parameters = {"user_id": user_id, "since_revision": since_revision}
+    header = session.execute(SELECT_PAGE_HEADER, parameters).one_or_none()
+    if header is None:
+        raise AccountDeletedError("The account was deleted.")
+    page = PullResponse(
+        epoch=str(header.epoch),
+        words=[],
+        review_events=[],
+        lessons=[],
+        settings=header.settings if header.settings_revision > since_revision else None,
+        revision=header.end_revision,
+        latest_revision=header.latest_revision,
+        has_more=header.end_revision < header.latest_revision,
+    )
+    if header.end_revision > since_revision:
+        parameters["end_revision"] = header.end_revision
+        page.words = WordRecord.from_rows(session.execute(SELECT_WORDS, parameters))
+        page.review_events = ReviewEventRecord.from_rows(
+            session.execute(SELECT_REVIEW_EVENTS, parameters)
+        )
+        page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
+    return page
+
+
+def rotate_epoch(session: Session) -> UUID:
+    epoch = uuid4()
+    session.execute(update(SyncEpochRow).values(epoch=epoch))
+    return epoch

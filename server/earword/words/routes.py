@@ -1,0 +1,56 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query, Response
+
+from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentUserId
+from earword.accounts.users import lock_user
+from earword.audio_storage.storage import AUDIO_MEDIA_TYPE
+from earword.dependencies import Adapters, Database, State
+from earword.errors import NotFoundError, describe_errors
+from earword.speech import render_pronunciation
+from earword.words.models import WordRow
+from earword.words.schemas import EnrichRequest, EnrichResponse, SenseIndex, WordRecord
+from earword.words.service import enrich_word, load_words
+
+PRONUNCIATIONS_PER_MINUTE = 120
+
+router = APIRouter(
+    prefix="/words", tags=["words"], responses=describe_errors(*AUTHENTICATION_ERRORS)
+)
+
+
+@router.post("/enrich")
+def enrich_words(
+    body: EnrichRequest, user_id: CurrentUserId, database: Database, adapters: Adapters
+) -> EnrichResponse:
+    """Look up each word and store its entry. Unknown ids are left out."""
+    with database.begin() as session:
+        user = lock_user(session, user_id)
+        words = load_words(session, user_id, body.word_ids).values()
+        for word in words:
+            enrich_word(user, word, adapters.dictionary)
+    return EnrichResponse(words=WordRecord.from_rows(words))
+
+
+@router.get(
+    "/{word_id}/pronunciation",
+    response_class=Response,
+    responses={200: {"content": {AUDIO_MEDIA_TYPE: {}}}, **describe_errors(NotFoundError)},
+)
+def get_pronunciation(
+    word_id: UUID,
+    user_id: CurrentUserId,
+    state: State,
+    sense_index: Annotated[SenseIndex, Query(alias="senseIndex")] = 0,
+) -> Response:
+    state.rate_limiter.count_request(f"pronunciation:{user_id}", PRONUNCIATIONS_PER_MINUTE)
+    with state.session_factory.begin() as session:
+        word = session.get(WordRow, (user_id, word_id))
+    if word is None or word.is_deleted:
+        raise NotFoundError(f"Word {word_id} does not exist.")
+    sense = word.get_sense(sense_index)
+    audio = render_pronunciation(
+        state.adapters.speech_synthesizer, word.headword, sense.phonemes if sense else None
+    )
+    return Response(audio, media_type=AUDIO_MEDIA_TYPE)
