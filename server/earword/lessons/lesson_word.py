@@ -25,3 +25,12 @@ class LessonWord(CamelModel):
     ipa: str | None = None
     stage: WordStage = "new"
     lapses: int = 0
+
+    @property
+    def is_lapsed(self) -> bool:
+        """The learner has forgotten the word and has not learned it since."""
+        return self.lapses > 0 and self.stage != "learned"
+
+    @property
+    def is_known(self) -> bool:
+        return self.stage != "new" and not self.is_lapsed

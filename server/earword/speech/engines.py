@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Protocol
 
-from earword.speech.phonemes import get_phone_name, get_stress_level, is_vowel, split_syllables
+from earword.speech.phonemes import Lexicon, format_festival_syllables, format_flite_phones
 from earword.speech.settings import VoiceName
 from earword.speech.synthesizer import SpeechError
 
@@ -14,8 +14,6 @@ ENGINE_TIMEOUT_SEC = 60
 SLOW_SPEECH_RATE = 0.75
 # Lisp cells. The default heap of ten million cells costs 327 MB per process.
 FESTIVAL_HEAP_SIZE = 1_000_000
-
-Lexicon = dict[str, list[str]]
 
 
 @dataclass(frozen=True)
@@ -39,7 +37,7 @@ class FliteEngine:
         lexicon_path = requests[0].output_path.with_suffix(".lex")
         lexicon_path.write_text(
             "".join(
-                f"{token} : {_format_flite_phones(phonemes)}\n"
+                f"{token} : {format_flite_phones(phonemes)}\n"
                 for token, phonemes in lexicon.items()
             )
         )
@@ -58,7 +56,7 @@ class FestivalEngine:
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
         statements = [f"(voice_{self.voice})", "(set! base_params hts_engine_params)"]
         statements += [
-            f'(lex.add.entry \'("{token}" nil ({_format_festival_syllables(phonemes)})))'
+            f'(lex.add.entry \'("{token}" nil ({format_festival_syllables(phonemes)})))'
             for token, phonemes in lexicon.items()
         ]
         for request in requests:
@@ -76,20 +74,6 @@ class FestivalEngine:
 def create_engine(voice_name: VoiceName) -> SpeechEngine:
     engine_name, voice = voice_name.split(":")
     return FliteEngine(voice) if engine_name == "flite" else FestivalEngine(voice)
-
-
-def _format_flite_phones(phonemes: list[str]) -> str:
-    return " ".join(
-        get_phone_name(phoneme) + (str(get_stress_level([phoneme])) if is_vowel(phoneme) else "")
-        for phoneme in phonemes
-    )
-
-
-def _format_festival_syllables(phonemes: list[str]) -> str:
-    return " ".join(
-        f"(({' '.join(map(get_phone_name, syllable))}) {get_stress_level(syllable)})"
-        for syllable in split_syllables(phonemes)
-    )
 
 
 def _run_engine(command: list[str]) -> None:

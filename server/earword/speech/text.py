@@ -13,7 +13,7 @@ SYMBOL_REPLACEMENTS = str.maketrans(
 )
 # A word or number with its inner punctuation, then the punctuation that sets the intonation.
 TOKEN_PATTERN = re.compile(
-    r"(?P<token>(?:\$(?=\d))?[A-Za-z0-9]+(?:(?:['-]|(?<=\d)[.,:](?=\d))[A-Za-z0-9]+)*)"
+    r"(?P<token>(?:\$(?=\d))?[A-Za-z0-9]+(?:(?:'|(?<=\d)[.,:](?=\d))[A-Za-z0-9]+)*)"
     r"(?:[^A-Za-z0-9.,!?;:$]*(?P<punctuation>[.,!?;:]))?"
 )
 

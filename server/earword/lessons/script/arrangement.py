@@ -1,0 +1,204 @@
+"""Orders the selected exercises in time, with each word's recalls at growing intervals."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from itertools import cycle
+
+from earword.lessons.script.lesson_plan import LessonPlan
+from earword.lessons.script.lines import Exercise, ScriptLine, Slot
+from earword.lessons.script.pace import Pace
+from earword.lessons.script.timing import GetSpeechSec, measure_lines
+from earword.lessons.script.word_plan import WordPlan
+
+FIRST_RECALL_DELAY_SEC = 25
+SECOND_RECALL_DELAY_SEC = 120
+# A question that comes sooner after its word was heard tests nothing.
+MIN_RECALL_DELAY_SEC = 12
+# A chapter is interrupted between these two groups only, and not for a brief second group.
+EARLY_CHAPTER_SLOTS = (Slot.INTRODUCTION, Slot.PRONUNCIATION, Slot.MEANING, Slot.FIRST_EXAMPLE)
+LATE_CHAPTER_SLOTS = (
+    Slot.MORE_EXAMPLES,
+    Slot.COLLOCATIONS,
+    Slot.USAGE_NOTE,
+    Slot.DIALOGUE,
+    Slot.SAY_ALOUD,
+)
+MIN_RESUMED_SEC = 14
+MIN_PRACTICE_SECTION_EXERCISE_COUNT = 3
+
+
+@dataclass(frozen=True)
+class PendingRecall:
+    due_sec: float
+    word_plan: WordPlan
+    lines: list[ScriptLine]
+
+
+class Arranger:
+    def __init__(
+        self, plan: LessonPlan, selected: Collection[Exercise], get_speech_sec: GetSpeechSec
+    ) -> None:
+        self._plan = plan
+        self._get_speech_sec = get_speech_sec
+        self._exercises = {
+            word_plan: [exercise for exercise in word_plan.exercises if exercise in selected]
+            for word_plan in plan.word_plans
+        }
+        self._quiz_end_sec = sum(
+            self._measure(exercise.lines) for exercise in selected if exercise.slot != Slot.RECAP
+        )
+        self._interruption_lines = cycle(plan.interruption_lines)
+        self._lines: list[ScriptLine] = []
+        self._elapsed_sec = 0.0
+        self._last_heard_sec: dict[WordPlan, float] = {}
+        self._pending_recalls: list[PendingRecall] = []
+
+    def arrange_lines(self) -> list[ScriptLine]:
+        plan = self._plan
+        self._append(plan.opening_lines)
+        for word_plan in plan.word_plans:
+            self._append_chapter(word_plan)
+        self._append_mixed_sections()
+        self._append([plan.recap_heading])
+        for word_plan in plan.word_plans:
+            self._append(self._get_lines(word_plan, Slot.RECAP))
+        self._append([plan.farewell_line])
+        return self._lines
+
+    def _append_chapter(self, word_plan: WordPlan) -> None:
+        early_lines = self._get_lines(word_plan, *EARLY_CHAPTER_SLOTS)
+        late_lines = self._get_lines(word_plan, *LATE_CHAPTER_SLOTS)
+        if self._measure(late_lines) < MIN_RESUMED_SEC:
+            early_lines, late_lines = early_lines + late_lines, []
+        self._interrupt_with_recalls(early_lines)
+        self._append(early_lines, word_plan)
+        if late_lines:
+            if self._interrupt_with_recalls(late_lines):
+                self._append([word_plan.resumption_line])
+            self._append(late_lines, word_plan)
+        self._schedule_recalls(word_plan)
+
+    def _schedule_recalls(self, word_plan: WordPlan) -> None:
+        # Near the end the second recall moves forward, so that the final one is later still.
+        half_remaining_sec = (self._quiz_end_sec - self._elapsed_sec) / 2
+        second_delay_sec = min(SECOND_RECALL_DELAY_SEC, half_remaining_sec)
+        for slot, delay_sec in (
+            (Slot.FIRST_RECALL, FIRST_RECALL_DELAY_SEC),
+            (Slot.SECOND_RECALL, max(second_delay_sec, 2 * FIRST_RECALL_DELAY_SEC)),
+        ):
+            if lines := self._get_lines(word_plan, slot):
+                recall = PendingRecall(self._elapsed_sec + delay_sec, word_plan, lines)
+                self._pending_recalls.append(recall)
+        self._pending_recalls.sort(key=lambda recall: recall.due_sec)
+
+    def _interrupt_with_recalls(self, next_lines: list[ScriptLine]) -> bool:
+        """Ask the questions that are due before `next_lines`, and return whether there were any."""
+        recall = self._find_due_recall(next_lines)
+        if recall and self._plan.pace is not Pace.SHORT:
+            self._append([next(self._interruption_lines)])
+        self._append_due_recalls(next_lines)
+        return recall is not None
+
+    def _append_due_recalls(self, next_lines: list[ScriptLine]) -> None:
+        while recall := self._find_due_recall(next_lines):
+            self._append_recall(recall)
+
+    def _find_due_recall(self, next_lines: list[ScriptLine]) -> PendingRecall | None:
+        """Return a recall whose due time is nearer to now than to the end of `next_lines`."""
+        horizon_sec = self._elapsed_sec + self._measure(next_lines) / 2
+        for recall in self._pending_recalls:
+            if recall.due_sec <= horizon_sec and not self._is_recently_heard(recall.word_plan):
+                return recall
+        return None
+
+    def _append_mixed_sections(self) -> None:
+        practice = self._interleave_practice()
+        has_practice_section = len(practice) >= MIN_PRACTICE_SECTION_EXERCISE_COUNT
+        quiz = [
+            (word_plan, lines)
+            for word_plan in self._plan.quiz_order
+            if (lines := self._get_lines(word_plan, Slot.FINAL_RECALL))
+        ]
+        if has_practice_section:
+            self._append([self._plan.practice_heading])
+            self._append_practice(practice)
+        if not has_practice_section or quiz:
+            self._append([self._plan.quiz_heading])
+        if not has_practice_section:
+            self._append_practice(practice)
+        self._append_quiz(quiz)
+
+    def _interleave_practice(self) -> list[tuple[WordPlan, list[ScriptLine]]]:
+        """Spread each word's exercises evenly over the section."""
+        positioned_exercises = []
+        for word_index, (word_plan, exercises) in enumerate(self._exercises.items()):
+            practice = [exercise for exercise in exercises if exercise.slot is Slot.PRACTICE]
+            phase = (word_index + 0.5) / len(self._exercises)
+            positioned_exercises += [
+                ((index + phase) / len(practice), word_plan, exercise.lines)
+                for index, exercise in enumerate(practice)
+            ]
+        positioned_exercises.sort(key=lambda item: item[0])
+        return [(word_plan, lines) for _, word_plan, lines in positioned_exercises]
+
+    def _append_practice(self, practice: list[tuple[WordPlan, list[ScriptLine]]]) -> None:
+        while practice:
+            # A word waits while it is recently heard or about to be asked.
+            word_plan, lines = min(
+                practice,
+                key=lambda item: self._is_recently_heard(item[0]) or self._is_due_soon(item[0]),
+            )
+            if recall := self._find_due_recall(lines):
+                self._append_recall(recall)
+            else:
+                practice.remove((word_plan, lines))
+                self._append(lines, word_plan)
+
+    def _append_quiz(self, quiz: list[tuple[WordPlan, list[ScriptLine]]]) -> None:
+        while quiz or self._pending_recalls:
+            waiting_plans = {recall.word_plan for recall in self._pending_recalls}
+            ready = [item for item in quiz if item[0] not in waiting_plans]
+            rested = [item for item in ready if not self._is_recently_heard(item[0])]
+            recall = self._find_due_recall(rested[0][1] if rested else [])
+            if recall is None and not rested and self._pending_recalls:
+                recall = min(
+                    self._pending_recalls, key=lambda item: self._last_heard_sec[item.word_plan]
+                )
+            if recall:
+                self._append_recall(recall)
+            else:
+                word_plan, lines = (rested or ready)[0]
+                quiz.remove((word_plan, lines))
+                self._append(lines, word_plan)
+
+    def _is_recently_heard(self, word_plan: WordPlan) -> bool:
+        return self._elapsed_sec - self._last_heard_sec[word_plan] < MIN_RECALL_DELAY_SEC
+
+    def _is_due_soon(self, word_plan: WordPlan) -> bool:
+        return any(
+            recall.word_plan is word_plan
+            and recall.due_sec < self._elapsed_sec + 2 * FIRST_RECALL_DELAY_SEC
+            for recall in self._pending_recalls
+        )
+
+    def _append_recall(self, recall: PendingRecall) -> None:
+        self._pending_recalls.remove(recall)
+        self._append(recall.lines, recall.word_plan)
+
+    def _append(self, lines: list[ScriptLine], word_plan: WordPlan | None = None) -> None:
+        self._lines += lines
+        self._elapsed_sec += self._measure(lines)
+        if word_plan:
+            self._last_heard_sec[word_plan] = self._elapsed_sec
+
+    def _get_lines(self, word_plan: WordPlan, *slots: Slot) -> list[ScriptLine]:
+        return [
+            line
+            for slot in slots
+            for exercise in self._exercises[word_plan]
+            if exercise.slot is slot
+            for line in exercise.lines
+        ]
+
+    def _measure(self, lines: list[ScriptLine]) -> float:
+        return measure_lines(lines, self._get_speech_sec)

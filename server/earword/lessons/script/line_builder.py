@@ -1,0 +1,94 @@
+"""Builds the lines about one word."""
+
+from dataclasses import replace
+
+from earword.lessons.lesson_word import LessonWord
+from earword.lessons.script.gaps import GAP, contains_headword, mask_headword
+from earword.lessons.script.lines import Pause, ScriptLine
+from earword.lessons.script.pace import Pace
+from earword.lessons.script.wording import Variants, Wording, capitalize_first, quote_text
+from earword.lessons.transcript import LineType
+from earword.speech.synthesizer import Speaker, Utterance
+from earword.speech.text import sanitize_speech_text
+
+
+class LineBuilder:
+    def __init__(self, word: LessonWord, wording: Wording, pace: Pace) -> None:
+        self.word = word
+        self.pace = pace
+        self.think_pause = Pause.THINK_LONGER if pace is Pace.RELAXED else Pause.THINK
+        self.closing_pause = Pause.LONG if pace is Pace.RELAXED else Pause.MEDIUM
+        self._wording = wording
+        self._pronunciations = ((word.headword, word.phonemes),) if word.phonemes else ()
+        self._template_values = _build_template_values(word)
+
+    def build_line(
+        self,
+        line_type: LineType,
+        speaker: Speaker,
+        text: str,
+        pause: Pause,
+        entry_text: str | None = None,
+        is_slow: bool = False,
+    ) -> ScriptLine:
+        spoken_text = text
+        if line_type == "question":
+            text = mask_headword(self.word.headword, text)
+            gap_name = "beep" if contains_headword(self.word.headword, "blank") else "blank"
+            spoken_text = text.replace(GAP, gap_name)
+        # Without the headword the clip needs no lexicon, so every word can share it.
+        pronunciations = self._pronunciations if self._is_token_in(spoken_text) else ()
+        utterance = Utterance(speaker, spoken_text, is_slow, pronunciations)
+        return ScriptLine(line_type, text, utterance, pause, self.word.word_id, entry_text)
+
+    def build_narration(
+        self,
+        variants: Variants,
+        line_type: LineType = "narration",
+        pause: Pause = Pause.SHORT,
+        **values: str,
+    ) -> ScriptLine:
+        text = self._wording.choose_text(variants, **self._template_values, **values)
+        return self.build_line(line_type, "narrator", text, pause)
+
+    def build_prompt(self, variants: Variants, pause: Pause = Pause.SHORT) -> ScriptLine:
+        return self.build_narration(variants, "prompt", pause)
+
+    def build_definition_line(
+        self, variants: Variants, line_type: LineType, pause: Pause
+    ) -> ScriptLine:
+        line = self.build_narration(variants, line_type, pause)
+        return replace(line, entry_text=self.word.definition)
+
+    def build_word_line(
+        self, pause: Pause, line_type: LineType = "word", is_slow: bool = False
+    ) -> ScriptLine:
+        text = capitalize_first(self.word.headword)
+        utterance = Utterance("second", f"{text}.", is_slow, self._pronunciations)
+        return ScriptLine(line_type, text, utterance, pause, self.word.word_id)
+
+    def build_example_line(
+        self, text: str, pause: Pause, speaker: Speaker = "second", is_slow: bool = False
+    ) -> ScriptLine:
+        return self.build_line("example", speaker, text, pause, text, is_slow)
+
+    def _is_token_in(self, text: str) -> bool:
+        spoken_text = sanitize_speech_text(text).lower()
+        return (
+            max(sanitize_speech_text(self.word.headword).lower().split(" "), key=len) in spoken_text
+        )
+
+
+def _build_template_values(word: LessonWord) -> dict[str, str]:
+    definition = " ".join(word.definition.split()).rstrip(".!?;:, ")
+    # An adjective's "used for one purpose" is its meaning, not a description of its use.
+    describes_use = definition.startswith("used ") and word.part_of_speech != "adjective"
+    kind = "phrase" if " " in word.headword else "word"
+    part_of_speech = word.part_of_speech or kind
+    return {
+        "word": quote_text(word.headword),
+        "kind": "term" if contains_headword(word.headword, kind) else kind,
+        "part_of_speech": part_of_speech,
+        "article": "an" if part_of_speech[0] in "aeiou" else "a",
+        "meaning": f"{'is' if describes_use else 'means'} {definition}",
+    }

@@ -1,0 +1,182 @@
+"""Lists every exercise that a word can have, in order of priority."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+from itertools import chain, repeat
+
+from earword.lessons.lesson_word import LessonWord
+from earword.lessons.script import pronunciation, questions, speaking, teaching, templates
+from earword.lessons.script.gaps import contains_headword
+from earword.lessons.script.line_builder import LineBuilder
+from earword.lessons.script.lines import Exercise, Pause, ScriptLine, Slot
+from earword.lessons.script.pace import Pace
+from earword.speech.text import sanitize_speech_text
+
+
+@dataclass(frozen=True, eq=False)
+class WordPlan:
+    word: LessonWord
+    required_exercises: list[Exercise]
+    # The rest of the full format. Every word gets these before any word gets practice.
+    coverage_exercises: list[Exercise]
+    practice_exercises: list[Exercise]
+    # Played when a recall question has interrupted the word's chapter.
+    resumption_line: ScriptLine
+
+    @property
+    def exercises(self) -> list[Exercise]:
+        return self.required_exercises + self.coverage_exercises + self.practice_exercises
+
+
+class WordPlanner:
+    def __init__(
+        self, builder: LineBuilder, words: Sequence[LessonWord], word_index: int, variation: int
+    ) -> None:
+        """`variation` rotates the order of question types and practice exercises."""
+        self._builder = builder
+        self._word = builder.word
+        self._words = words
+        self._word_index = word_index
+        self._variation = variation
+        # Shortest first: the first sentence is the one to say aloud.
+        speakable_examples = filter(sanitize_speech_text, dict.fromkeys(self._word.examples))
+        self._sentences = sorted(speakable_examples, key=len)
+        headword = self._word.headword
+        self._gap_sentences = [
+            sentence
+            for sentence in self._sentences
+            if contains_headword(headword, sentence) and questions.is_usable_cue(headword, sentence)
+        ]
+        self._has_meaning_cue = questions.is_usable_cue(headword, self._word.definition)
+
+    def build_plan(self) -> WordPlan:
+        builder = self._builder
+        opening = self._build_chapter_opening()
+        sound = pronunciation.build_pronunciation(builder)
+        collocations = teaching.build_collocations(builder)
+        dialogue = teaching.build_dialogue(builder)
+        usage_note = teaching.build_usage_note(builder)
+        first_recall, second_recall, final_recall = self._build_recalls()
+        recap = self._build_recap()
+        # A known word's opening question counts as a recall.
+        is_first_recall_required = not (self._word.is_known and self._gap_sentences)
+
+        if builder.pace is Pace.SHORT:
+            examples = self._build_examples(self._sentences[:1] + self._sentences[2:])
+            say_aloud = teaching.build_say_aloud(builder, next(iter(self._sentences[1:]), None))
+            required = [*opening, *examples[:1], recap]
+            coverage = [sound, final_recall, collocations, usage_note, say_aloud, second_recall]
+            coverage += [dialogue, *examples[1:]]
+        else:
+            examples = self._build_examples(self._sentences[1:] or self._sentences)
+            say_aloud = teaching.build_say_aloud(builder, next(iter(self._sentences), None))
+            required = [*opening, sound, say_aloud, second_recall, final_recall, recap]
+            coverage = [*examples[:1], collocations, usage_note, dialogue, *examples[1:]]
+        if is_first_recall_required:
+            required.append(first_recall)
+        else:
+            coverage.insert(1, first_recall)
+
+        return WordPlan(
+            word=self._word,
+            required_exercises=required,
+            coverage_exercises=_remove_missing(coverage),
+            practice_exercises=self._build_practice(collocations, dialogue),
+            resumption_line=builder.build_narration(templates.RESUMPTION),
+        )
+
+    def _build_chapter_opening(self) -> list[Exercise]:
+        builder = self._builder
+        if self._word.is_known and self._has_meaning_cue:
+            question = questions.build_meaning_question(builder)
+            return [teaching.build_known_word_introduction(builder, question)]
+        if self._word.is_known and self._gap_sentences:
+            question = questions.build_gap_question(builder, self._gap_sentences[-1])
+            introduction = teaching.build_known_word_introduction(builder, question)
+        else:
+            introduction = teaching.build_introduction(builder, self._word_index, len(self._words))
+        return [introduction, teaching.build_meaning(builder)]
+
+    def _build_examples(self, sentences: list[str]) -> list[Exercise]:
+        examples: list[Exercise] = []
+        for sentence in sentences:
+            previous_example = examples[-1] if examples else None
+            examples.append(teaching.build_example(self._builder, sentence, previous_example))
+        return examples
+
+    def _build_recalls(self) -> list[Exercise]:
+        slots = (Slot.FIRST_RECALL, Slot.SECOND_RECALL, Slot.FINAL_RECALL)
+        return [
+            Exercise(slot, self._build_question(cue))
+            for slot, cue in zip(slots, self._order_cues(), strict=False)
+        ]
+
+    def _order_cues(self) -> Iterator[str | None]:
+        """Yield the cue of each recall: the definition, a gap sentence, or None for a hint."""
+        definition, gaps = self._word.definition, self._gap_sentences
+        if not self._has_meaning_cue:
+            return chain(gaps[:2], repeat(None))
+        if not gaps:
+            return repeat(definition, 3)
+        is_gap_first = self._word.is_known or self._variation % 2 == 1
+        first_cues = [gaps[0], definition] if is_gap_first else [definition, gaps[0]]
+        # The final question is a second gap sentence where the recap restates the meaning.
+        return iter([*first_cues, gaps[1] if self._has_recap_meaning() else definition])
+
+    def _build_question(self, cue: str | None) -> list[ScriptLine]:
+        if cue is None:
+            initials = [word.headword[0].lower() for word in self._words]
+            has_unique_initial = initials.count(initials[self._word_index]) == 1
+            return questions.build_hint_question(
+                self._builder, self._word_index, has_unique_initial
+            )
+        if cue == self._word.definition:
+            return questions.build_meaning_question(self._builder)
+        return questions.build_gap_question(self._builder, cue)
+
+    def _has_recap_meaning(self) -> bool:
+        is_relaxed = self._builder.pace is Pace.RELAXED
+        return is_relaxed and self._has_meaning_cue and len(self._gap_sentences) > 1
+
+    def _build_recap(self) -> Exercise:
+        builder = self._builder
+        if not self._has_recap_meaning():
+            return Exercise(Slot.RECAP, [builder.build_word_line(builder.closing_pause)])
+        meaning = builder.build_definition_line(templates.RECAP_MEANING, "narration", Pause.LONG)
+        return Exercise(Slot.RECAP, [builder.build_word_line(Pause.SHORT), meaning])
+
+    def _build_practice(
+        self, collocations: Exercise | None, dialogue: Exercise | None
+    ) -> list[Exercise]:
+        builder, sentences = self._builder, self._sentences
+        main_exercises = _remove_missing(
+            [
+                speaking.build_role_play(builder, dialogue),
+                questions.build_collocation_question(builder, collocations),
+                *(speaking.build_sentence_build_up(builder, text) for text in sentences[-1:]),
+                questions.build_definition_question(builder),
+                *(speaking.build_own_sentence(builder, text) for text in sentences[:1]),
+                pronunciation.build_spelling_question(builder),
+                *(speaking.build_slow_repeat(builder, text) for text in sentences[-1:]),
+            ]
+        )
+        reserve_exercises = [
+            pronunciation.build_rhythm_drill(builder),
+            *(speaking.build_sentence_build_up(builder, text) for text in sentences[1:-1][:1]),
+            *(speaking.build_collocation_sentence(builder, t) for t in self._word.collocations[:1]),
+            speaking.build_own_question(builder),
+            *(speaking.build_collocation_sentence(builder, t) for t in self._word.collocations[1:]),
+        ]
+        return [
+            *_rotate(main_exercises, self._variation),
+            *_rotate(_remove_missing(reserve_exercises), self._variation),
+        ]
+
+
+def _remove_missing(exercises: Iterable[Exercise | None]) -> list[Exercise]:
+    return [exercise for exercise in exercises if exercise is not None]
+
+
+def _rotate(exercises: list[Exercise], step_count: int) -> list[Exercise]:
+    offset = step_count % len(exercises) if exercises else 0
+    return exercises[offset:] + exercises[:offset]
