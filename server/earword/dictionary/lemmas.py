@@ -6,11 +6,11 @@ the same at the cost of another 30 MB per process, and lacks recent words.
 
 from collections.abc import Iterator
 from dataclasses import dataclass
-from functools import lru_cache
 
 from lemminflect import getAllInflections, getAllInflectionsOOV
 
 from earword.dictionary.schemas import PartOfSpeech
+from earword.dictionary.word_forms import POSSESSIVES
 from earword.dictionary.wordnet import WordNet
 
 MIN_LEMMA_LENGTH = 2
@@ -42,18 +42,18 @@ def find_lemmas(key: str, wordnet: WordNet) -> list[Lemma]:
     return [Lemma(lemma, frozenset(parts)) for lemma, parts in parts_of_speech_by_key.items()]
 
 
-@lru_cache(maxsize=10_000)
 def get_inflections(token: str, part_of_speech: PartOfSpeech) -> frozenset[str]:
     """Return `token` and its inflected forms in one part of speech."""
     tag = UNIVERSAL_TAGS.get(part_of_speech)
     if tag is None:
         return frozenset({token})
     table = getAllInflections(token, tag) or getAllInflectionsOOV(token, tag)
-    possessives = [f"{token}'s"] if part_of_speech == "noun" else []
-    return frozenset({token, *possessives, *(form for forms in table.values() for form in forms)})
+    return frozenset({token, *(form for forms in table.values() for form in forms)})
 
 
 def _strip_suffix(token: str) -> Iterator[tuple[str, PartOfSpeech]]:
+    if token in POSSESSIVES:  # "his" and "its" are not plurals.
+        return
     for part_of_speech, rules in SUFFIX_RULES.items():
         for suffix, ending in rules:
             stem = token.removesuffix(suffix)
@@ -61,5 +61,7 @@ def _strip_suffix(token: str) -> Iterator[tuple[str, PartOfSpeech]]:
                 continue
             has_doubled_consonant = not ending and stem[-1] == stem[-2]
             for lemma in (stem, stem[:-1]) if has_doubled_consonant else (stem + ending,):
-                if token in get_inflections(lemma, part_of_speech):
+                # A lemma that lemminflect lacks ("vlog") is assumed to be regular.
+                table = getAllInflections(lemma, UNIVERSAL_TAGS[part_of_speech])
+                if not table or suffix == "'s" or any(token in forms for forms in table.values()):
                     yield lemma, part_of_speech

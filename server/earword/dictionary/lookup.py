@@ -12,7 +12,7 @@ from earword.dictionary.matching import Matcher, PartsOfSpeech
 from earword.dictionary.pronunciation import Pronunciations
 from earword.dictionary.schemas import Entry, Sense
 from earword.dictionary.suggestions import SpellingSuggester
-from earword.dictionary.word_forms import find_headword_spans
+from earword.dictionary.word_forms import find_headword_spans, get_token_forms
 from earword.dictionary.wordnet import WordNet, WordNetSense
 from earword.dictionary.wordnet_entries import build_wordnet_senses
 
@@ -60,6 +60,7 @@ class Dictionary:
 
 
 def load_dictionary(wordnet_directory: Path, entry_directory: Path = ENTRY_DIRECTORY) -> Dictionary:
+    get_token_forms("load")  # lemminflect reads its data on first use, which would delay a request.
     return Dictionary(read_entries(entry_directory), WordNet(wordnet_directory), Pronunciations())
 
 

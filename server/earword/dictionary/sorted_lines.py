@@ -1,4 +1,4 @@
-"""Binary search in a sorted text file, which loads much faster than a dict of its lines."""
+"""Binary search in a sorted text file, which costs a fraction of a dict's time and memory."""
 
 from bisect import bisect_left
 from pathlib import Path
@@ -6,10 +6,17 @@ from pathlib import Path
 
 class SortedLines:
     def __init__(self, path: Path) -> None:
-        self.lines = path.read_text(encoding="utf-8").splitlines()
+        self.text = path.read_text(encoding="utf-8").removesuffix("\n") + "\n"
 
     def find_by_prefix(self, prefix: str) -> list[str]:
-        start_index = end_index = bisect_left(self.lines, prefix)
-        while end_index < len(self.lines) and self.lines[end_index].startswith(prefix):
-            end_index += 1
-        return self.lines[start_index:end_index]
+        def get_line_prefix(offset: int) -> str:
+            line_offset = self.text.rfind("\n", 0, offset) + 1
+            return self.text[line_offset : line_offset + len(prefix)]
+
+        offset = bisect_left(range(len(self.text)), prefix, key=get_line_prefix)
+        lines = []
+        while self.text.startswith(prefix, offset):
+            end_offset = self.text.index("\n", offset)
+            lines.append(self.text[offset:end_offset])
+            offset = end_offset + 1
+        return lines

@@ -26,7 +26,10 @@ class SpellingSuggester:
             self._words_by_initial_and_length[word[0], len(word)].append(word)
 
     def suggest_spellings(self, key: str) -> list[str]:
-        """Rank by edit distance, then dictionary words before WordNet's, then by frequency."""
+        """Rank by edit distance, then dictionary words before WordNet's, then by frequency.
+
+        Transposed and doubled letters are the commonest mistakes, so they count as half an edit.
+        """
         max_distance = 1 if len(key) <= MAX_SHORT_WORD_LENGTH else 2
         words: list[str] = []
         for length in range(len(key) - max_distance, len(key) + max_distance + 1):
@@ -35,7 +38,11 @@ class SpellingSuggester:
         matches = process.extract(
             key, words, scorer=OSA.distance, score_cutoff=max_distance, limit=MAX_CANDIDATE_COUNT
         )
-        distances = {word: distance for word, distance, _ in matches if word != key}
+        distances = {
+            word: distance / 2 if set(word) == set(key) else distance
+            for word, distance, _ in matches
+            if word != key
+        }
         ranked_words = sorted(
             distances,
             key=lambda word: (

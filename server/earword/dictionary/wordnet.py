@@ -4,6 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
+from itertools import chain
 from pathlib import Path
 
 from earword.dictionary.lookup_keys import generalize_pronouns
@@ -23,6 +24,7 @@ PART_OF_SPEECH_BY_SYNSET_TYPE = {
     "4": "adverb",
     "5": "adjective",
 }
+SINGLE_WORD_PATTERN = re.compile(r"\n([a-z]+) ")
 ADJECTIVE_MARKER_PATTERN = re.compile(r"\(\w+\)$")
 EXAMPLE_START_PATTERN = re.compile(r'[;:,]\s*(?:e\.g\.,? )?"')
 EXAMPLE_PATTERN = re.compile(r'"([^"]+)"')
@@ -80,10 +82,8 @@ class WordNet:
 
     def list_words(self) -> list[str]:
         """Return every lemma that consists of letters only."""
-        lemmas = (
-            line.partition(" ")[0] for index in self._indexes.values() for line in index.lines
-        )
-        return list(dict.fromkeys(filter(str.isalpha, lemmas)))
+        word_lists = (SINGLE_WORD_PATTERN.findall(index.text) for index in self._indexes.values())
+        return list(dict.fromkeys(chain.from_iterable(word_lists)))
 
     def read_synset(self, sense: WordNetSense) -> Synset:
         with (self._directory / f"data.{FILE_SUFFIXES[sense.part_of_speech]}").open("rb") as file:

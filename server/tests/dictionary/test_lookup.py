@@ -152,7 +152,7 @@ def test_forms_list_the_parts_of_a_separated_phrase(small_dictionary):
     assert small_dictionary.look_up("put off").forms == ["put off", "putting", "off", "puts off"]
 
 
-@pytest.mark.parametrize("query", ["resiliant", "", "-", "'", "дом", "to", "our " * 5000])
+@pytest.mark.parametrize("query", ["resiliant", "", "-", "'", "дом", "his", "to", "our " * 5000])
 def test_unknown_text_has_no_entry(small_dictionary, query):
     assert small_dictionary.look_up(query) is None
 
@@ -162,6 +162,7 @@ def test_unknown_text_has_no_entry(small_dictionary, query):
     [
         ("resiliant", "resilient"),
         ("recieve", "receive"),
+        ("hapy", "happy"),
         ("nitigate", "mitigate"),
         ("come accross", "come across"),
         ("clishe", "cliché"),
