@@ -1,6 +1,8 @@
 from typing import Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from earword.dictionary.schemas import PartOfSpeech
 from earword.schemas import CamelModel
 
@@ -17,10 +19,10 @@ class LessonWord(CamelModel):
     headword: str
     part_of_speech: PartOfSpeech | None = None
     definition: str
-    examples: list[str] = []
-    collocations: list[str] = []
+    examples: list[str] = Field(default=[])
+    collocations: list[str] = Field(default=[])
     usage_note: str | None = None
-    dialogue: list[str] = []
+    dialogue: list[str] = Field(default=[])
     phonemes: str | None = None
     ipa: str | None = None
     stage: WordStage = "new"

@@ -11,7 +11,7 @@ import numpy as np
 
 from earword.speech.clips import load_clip
 from earword.speech.engines import EngineRequest, SpeechEngine, create_engine
-from earword.speech.phonemes import build_lexicon
+from earword.speech.phonemes import alias_homographs, build_lexicon
 from earword.speech.settings import SpeechSettings
 from earword.speech.synthesizer import Samples, Speaker, SpeechSynthesizer, Utterance
 from earword.speech.text import sanitize_speech_text
@@ -34,16 +34,16 @@ class EngineSynthesizer:
         return [clips.get(utterance, np.zeros(0, np.float32)) for utterance in utterances]
 
     def _synthesize_batch(self, batch: list[Utterance]) -> dict[Utterance, Samples]:
+        lexicon = build_lexicon(batch[0].pronunciations)
         with TemporaryDirectory(prefix="earword-speech-") as directory:
             requests = {
                 utterance: EngineRequest(
-                    sanitized_text=sanitize_speech_text(utterance.text),
+                    sanitized_text=alias_homographs(sanitize_speech_text(utterance.text), lexicon),
                     is_slow=utterance.is_slow,
                     output_path=Path(directory, f"{index}.wav"),
                 )
                 for index, utterance in enumerate(batch)
             }
-            lexicon = build_lexicon(batch[0].pronunciations)
             self.engines[batch[0].speaker].write_clips(list(requests.values()), lexicon)
             return {
                 utterance: load_clip(request.output_path) for utterance, request in requests.items()

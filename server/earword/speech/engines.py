@@ -51,7 +51,6 @@ class FliteEngine:
 @dataclass(frozen=True)
 class FestivalEngine:
     voice: str
-    heap_size: int = FESTIVAL_HEAP_SIZE
 
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
         statements = [f"(voice_{self.voice})", "(set! base_params hts_engine_params)"]
@@ -68,7 +67,7 @@ class FestivalEngine:
             ]
         script_path = requests[0].output_path.with_suffix(".scm")
         script_path.write_text("\n".join(statements))
-        _run_engine(["festival", "--heap", str(self.heap_size), "--batch", str(script_path)])
+        _run_engine(["festival", "--heap", str(FESTIVAL_HEAP_SIZE), "--batch", str(script_path)])
 
 
 def create_engine(voice_name: VoiceName) -> SpeechEngine:

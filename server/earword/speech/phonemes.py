@@ -11,6 +11,10 @@ PHONEME_PATTERN = re.compile(
     r"(?:A[AEHOWY]|E[HRY]|I[HY]|O[WY]|U[HW])[012]|[BDFGKLMNPRSTVWYZ]|[CDHJSTZ]H|NG"
 )
 
+# Both engines guess these from their context before they consult the lexicon, so a forced
+# pronunciation needs a spelling that they do not recognise.
+HOMOGRAPH_ALIASES = {"read": "readq", "lead": "leadq"}
+
 Lexicon = dict[str, list[str]]
 
 
@@ -30,10 +34,17 @@ def pair_token_phonemes(spelling: str, phonemes: str) -> list[tuple[str, list[st
 
 def build_lexicon(pronunciations: Iterable[tuple[str, str]]) -> Lexicon:
     return {
-        token: token_phonemes
+        HOMOGRAPH_ALIASES.get(token, token): token_phonemes
         for spelling, phonemes in pronunciations
         for token, token_phonemes in pair_token_phonemes(spelling, phonemes)
     }
+
+
+def alias_homographs(text: str, lexicon: Lexicon) -> str:
+    for token, alias in HOMOGRAPH_ALIASES.items():
+        if alias in lexicon:
+            text = re.sub(rf"\b{token}\b", alias, text, flags=re.IGNORECASE)
+    return text
 
 
 def format_flite_phones(phonemes: list[str]) -> str:

@@ -11,7 +11,7 @@ from earword.lessons.script.timing import GetSpeechSec, measure_lines
 from earword.lessons.script.word_plan import WordPlan
 
 MAX_ENTRY_TEXT_USE_COUNT = 4
-# Aiming slightly above the target centres the result, because the last exercise rarely fits exactly.
+# Aiming slightly high centres the result, because the last exercise rarely fits exactly.
 TARGET_OVERSHOOT_RATIO = 1.005
 STAGE_WEIGHTS = {"new": 1.0, "learning": 0.8, "learned": 0.6}
 LAPSED_WORD_WEIGHT = 1.1

@@ -26,7 +26,7 @@ HEADING = (
     "Next up.",
     "Moving on.",
     "Now for number {number}.",
-    "Here's another.",
+    "Let's keep going.",
     "Next {kind}.",
 )
 LAST_HEADING = ("One more.", "And the last one.", "Here's our last {kind}.", "And finally.")

@@ -25,8 +25,8 @@ MAX_PAUSE_SEC = 5.5
 
 # Least-squares fits to the default voices: (constant, per letter, per inner punctuation mark).
 SPEECH_SEC_COEFFICIENTS: dict[Speaker, tuple[float, float, float]] = {
-    "narrator": (0.2, 0.08, 0.25),
-    "second": (0.2, 0.075, 0.2),
+    "narrator": (0.28, 0.068, 0.32),
+    "second": (0.22, 0.0635, 0.2),
 }
 LETTERS_PER_DIGIT = 6
 

@@ -1,8 +1,9 @@
 """Lists every exercise that a word can have, in order of priority."""
 
+from collections import deque
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
-from itertools import chain, repeat
+from itertools import chain, repeat, zip_longest
 
 from earword.lessons.lesson_word import LessonWord
 from earword.lessons.script import pronunciation, questions, speaking, teaching, templates
@@ -149,34 +150,38 @@ class WordPlanner:
         self, collocations: Exercise | None, dialogue: Exercise | None
     ) -> list[Exercise]:
         builder, sentences = self._builder, self._sentences
-        main_exercises = _remove_missing(
-            [
-                speaking.build_role_play(builder, dialogue),
-                questions.build_collocation_question(builder, collocations),
-                *(speaking.build_sentence_build_up(builder, text) for text in sentences[-1:]),
-                questions.build_definition_question(builder),
-                *(speaking.build_own_sentence(builder, text) for text in sentences[:1]),
-                pronunciation.build_spelling_question(builder),
-                *(speaking.build_slow_repeat(builder, text) for text in sentences[-1:]),
-            ]
-        )
-        reserve_exercises = [
+        collocation_sentences = [
+            speaking.build_collocation_sentence(builder, text) for text in self._word.collocations
+        ]
+        long_exercises = [
+            speaking.build_role_play(builder, dialogue),
+            *(speaking.build_sentence_build_up(builder, text) for text in sentences[-1:]),
+            questions.build_collocation_question(builder, collocations),
+        ]
+        short_exercises = [
+            questions.build_definition_question(builder),
+            *(speaking.build_own_sentence(builder, text) for text in sentences[:1]),
+            pronunciation.build_spelling_question(builder),
             pronunciation.build_rhythm_drill(builder),
+        ]
+        reserve_exercises = [
+            *(speaking.build_slow_repeat(builder, text) for text in sentences[-1:]),
+            *collocation_sentences[:1],
             *(speaking.build_sentence_build_up(builder, text) for text in sentences[1:-1][:1]),
-            *(speaking.build_collocation_sentence(builder, t) for t in self._word.collocations[:1]),
             speaking.build_own_question(builder),
-            *(speaking.build_collocation_sentence(builder, t) for t in self._word.collocations[1:]),
+            *collocation_sentences[1:],
         ]
-        return [
-            *_rotate(main_exercises, self._variation),
-            *_rotate(_remove_missing(reserve_exercises), self._variation),
-        ]
+        alternating_exercises = chain.from_iterable(
+            zip_longest(self._rotate(long_exercises), self._rotate(short_exercises))
+        )
+        return _remove_missing([*alternating_exercises, *self._rotate(reserve_exercises)])
+
+    def _rotate(self, candidates: list[Exercise | None]) -> list[Exercise]:
+        """Start each word's list at a different exercise, so that neighbours differ."""
+        exercises = deque(_remove_missing(candidates))
+        exercises.rotate(-self._variation)
+        return list(exercises)
 
 
 def _remove_missing(exercises: Iterable[Exercise | None]) -> list[Exercise]:
     return [exercise for exercise in exercises if exercise is not None]
-
-
-def _rotate(exercises: list[Exercise], step_count: int) -> list[Exercise]:
-    offset = step_count % len(exercises) if exercises else 0
-    return exercises[offset:] + exercises[:offset]
