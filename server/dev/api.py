@@ -5,6 +5,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from dev.identity import LoopbackSignInMiddleware, StandInIdentityProvider
 from dev.settings import DevSettings
+from dev.stores import create_stand_in_store_clients
 from earword.accounts.mail import create_mailer
 from earword.adapters import create_api_adapters
 from earword.app import create_app
@@ -16,7 +17,10 @@ LOOPBACK_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 def create_dev_app() -> FastAPI:
     settings = DevSettings()
     adapters = create_api_adapters(
-        settings, identity_provider=StandInIdentityProvider(), mailer=create_mailer(SmtpSettings())
+        settings,
+        identity_provider=StandInIdentityProvider(),
+        mailer=create_mailer(SmtpSettings()),
+        store_clients=create_stand_in_store_clients(),
     )
     app = create_app(settings, adapters)
     if not settings.dev_allow_network:

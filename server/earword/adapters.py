@@ -1,9 +1,10 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 
 from earword.accounts.identity import IdentityProvider
 from earword.accounts.mail import Mailer
 from earword.audio_storage.factory import create_audio_storage
 from earword.audio_storage.storage import AudioStorage
+from earword.billing.purchases import StoreClients
 from earword.broker import create_celery_app
 from earword.dictionary.lookup import Dictionary, load_dictionary
 from earword.dictionary.settings import DictionarySettings
@@ -22,10 +23,14 @@ class ApiAdapters:
     lesson_queue: LessonQueue
     dictionary: Dictionary
     speech_synthesizer: SpeechSynthesizer
+    store_clients: StoreClients = field(default_factory=dict)
 
 
 def create_api_adapters(
-    settings: ServerSettings, identity_provider: IdentityProvider, mailer: Mailer | None
+    settings: ServerSettings,
+    identity_provider: IdentityProvider,
+    mailer: Mailer | None,
+    store_clients: StoreClients,
 ) -> ApiAdapters:
     """Add the adapters that are the same in production and in development."""
     return ApiAdapters(
@@ -35,4 +40,5 @@ def create_api_adapters(
         lesson_queue=CeleryLessonQueue(create_celery_app(settings)),
         dictionary=load_dictionary(DictionarySettings().wordnet_directory),
         speech_synthesizer=create_speech_synthesizer(SpeechSettings()),
+        store_clients=store_clients,
     )

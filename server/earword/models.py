@@ -2,6 +2,7 @@
 
 import earword.accounts.models
 import earword.audio_storage.models
+import earword.billing.models
 import earword.lessons.models
 import earword.sync.models
 import earword.words.models  # noqa: F401

@@ -6,6 +6,8 @@ from earword.accounts.mail import create_mailer
 from earword.accounts.oidc import OidcIdentityProvider
 from earword.adapters import create_api_adapters
 from earword.app import create_app
+from earword.billing.factory import create_store_clients
+from earword.billing.settings import BillingSettings
 from earword.settings import OidcSettings, ServerSettings, SmtpSettings
 
 
@@ -15,5 +17,6 @@ def create_production_app() -> FastAPI:
         settings,
         identity_provider=OidcIdentityProvider(OidcSettings()),
         mailer=create_mailer(SmtpSettings()),
+        store_clients=create_store_clients(BillingSettings()),
     )
     return create_app(settings, adapters)

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from celery import Celery
@@ -7,6 +7,8 @@ from earword.accounts.auth_sessions import delete_expired_auth_sessions
 from earword.audio_storage.deletions import delete_due_audio
 from earword.audio_storage.factory import create_audio_storage
 from earword.audio_storage.storage import AudioStorage
+from earword.billing.purchases import StoreClients
+from earword.billing.revalidation import REVALIDATION_INTERVAL_SEC, revalidate_due_purchases
 from earword.broker import create_celery_app, delete_delivered_messages
 from earword.database import create_database_engine, create_session_factory
 from earword.lessons.generation import LessonGenerator, delete_abandoned_scratch_directories
@@ -25,12 +27,14 @@ PRUNE_INTERVAL_SEC = 600
 class WorkerAdapters:
     audio_storage: AudioStorage
     speech_synthesizer: SpeechSynthesizer
+    store_clients: StoreClients = field(default_factory=dict)
 
 
-def create_worker_adapters(settings: ServerSettings) -> WorkerAdapters:
+def create_worker_adapters(settings: ServerSettings, store_clients: StoreClients) -> WorkerAdapters:
     return WorkerAdapters(
         audio_storage=create_audio_storage(settings),
         speech_synthesizer=create_speech_synthesizer(SpeechSettings()),
+        store_clients=store_clients,
     )
 
 
@@ -68,11 +72,18 @@ def create_worker_app(settings: DatabaseSettings, adapters: WorkerAdapters) -> C
             if settings.redis_url is None:
                 delete_delivered_messages(session)
 
+    @celery_app.task(name="revalidate_purchases", shared=False)
+    def revalidate_purchases() -> None:
+        revalidate_due_purchases(session_factory, adapters.store_clients)
+
     # With an expiry, the messages that pile up while no worker runs are discarded.
     celery_app.add_periodic_task(
         RECOVERY_INTERVAL_SEC, recover_lessons.s(), expires=6 * RECOVERY_INTERVAL_SEC
     )
     celery_app.add_periodic_task(
         PRUNE_INTERVAL_SEC, prune_expired_data.s(), expires=PRUNE_INTERVAL_SEC
+    )
+    celery_app.add_periodic_task(
+        REVALIDATION_INTERVAL_SEC, revalidate_purchases.s(), expires=REVALIDATION_INTERVAL_SEC
     )
     return celery_app

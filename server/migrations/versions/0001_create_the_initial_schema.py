@@ -172,6 +172,22 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_words_user_id_revision"), "words", ["user_id", "revision"], unique=False
     )
+    op.create_table(
+        "purchases",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("purchase_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("premium_expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("replaced_purchase_id", sa.Text(), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("store", "purchase_id", name=op.f("pk_purchases")),
+    )
+    for column in ("user_id", "replaced_purchase_id", "next_check_at"):
+        op.create_index(op.f(f"ix_purchases_{column}"), "purchases", [column], unique=False)
     op.execute("INSERT INTO sync_epoch VALUES (gen_random_uuid())")
     op.execute(
         """
