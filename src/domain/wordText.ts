@@ -32,11 +32,11 @@ export function findWordViolation(text: string): WordViolation | null {
   return null;
 }
 
-/** Splits typed or pasted text into its non-empty entries. */
+/** Splits typed or pasted text into entries, without list markers and final full stops. */
 export function splitWordEntries(input: string): string[] {
   return input
     .split(/[,;\uff0c\u3001\u060c\r\n]/)
-    .map(cleanWordText)
+    .map((entry) => cleanWordText(entry).replace(/^(?:[-*\u2022]|\d+[.)]) |\.$/g, ""))
     .filter((entry) => entry !== "");
 }
 

@@ -80,7 +80,13 @@ export class WordService {
   private async insertWords(sql: SqlExecutor, drafts: WordDraft[]): Promise<AddWordsResult> {
     const { createId } = this.context.adapters;
     const result: AddWordsResult = { addedWordIds: [], duplicates: [], rejectedWords: [] };
-    const candidates = drafts.map((draft) => this.buildRecord(draft));
+    const candidates: WordRecord[] = [];
+    for (const draft of drafts) {
+      const violation = findWordViolation(draft.text);
+      if (violation) result.rejectedWords.push({ text: draft.text, violation });
+      else candidates.push(this.buildRecord(draft));
+    }
+
     const storedRecords = await getWordRecords(
       sql,
       candidates.map((record) => record.id),
@@ -90,10 +96,7 @@ export class WordService {
 
     const newRecords: WordRecord[] = [];
     for (const record of candidates) {
-      const violation = findWordViolation(record.text);
-      if (violation) {
-        result.rejectedWords.push({ text: record.text, violation });
-      } else if (savedIds.has(record.id)) {
+      if (savedIds.has(record.id)) {
         result.duplicates.push({ wordId: record.id, text: record.text });
       } else {
         savedIds.add(record.id);

@@ -17,9 +17,7 @@ import {
 import { openUserSession, type UserSession } from "./userSession";
 
 export type SessionState =
-  | { status: "loading" }
-  | { status: "signedOut" }
-  | { status: "signedIn"; services: UserServices };
+  { status: "loading" } | { status: "signedOut" } | { status: "signedIn"; services: UserServices };
 
 export class SessionManager {
   readonly store = createStore<SessionState>(() => ({ status: "loading" }));

@@ -29,7 +29,8 @@ export class LiveUpdates implements BackgroundService {
 
   private updateConnection(): void {
     const { connectivity } = this.context;
-    const shouldConnect = connectivity.canSendRequests && connectivity.store.getState().isForeground;
+    const shouldConnect =
+      connectivity.canSendRequests && connectivity.store.getState().isForeground;
     if (!shouldConnect) this.disconnect();
     else if (!this.socket) this.connect();
   }

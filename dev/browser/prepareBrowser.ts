@@ -1,0 +1,23 @@
+import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
+import canvasKitAsset from "canvaskit-wasm/bin/full/canvaskit.wasm";
+import { Asset } from "expo-asset";
+import { TextInput } from "react-native";
+
+import type { Adapters } from "@/platform/adapters";
+import { basicAdapters } from "@/platform/expo/basicAdapters";
+import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
+
+import { browserSecretStore } from "./browserSecretStore";
+
+/** Loads what the browser preview lacks, and returns its stand-ins for the phone's adapters. */
+export async function prepareBrowser(): Promise<Omit<Adapters, ServerAdapterName>> {
+  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(canvasKitAsset).uri });
+  // The bottom sheet calls currentlyFocusedInput, which react-native-web does not provide.
+  Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+  return {
+    ...basicAdapters,
+    // Browsers log a warning for vibration without a user gesture.
+    haptics: { playTick() {}, playSuccess() {} },
+    secretStore: browserSecretStore,
+  };
+}

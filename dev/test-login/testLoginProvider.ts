@@ -1,0 +1,31 @@
+import { createStore } from "zustand/vanilla";
+
+import type { SignInRequest } from "@/api/types";
+import type { IdentityProvider } from "@/platform/adapters";
+
+/** `finish` is set while a sign-in waits for the dialog's choice. */
+export const testLoginStore = createStore<{ finish: ((loginName: string | null) => void) | null }>(
+  () => ({ finish: null }),
+);
+
+/** The dev servers take the authorization code as the login name and ignore the other fields. */
+export function buildTestLoginRequest(loginName: string): SignInRequest {
+  return {
+    code: loginName,
+    codeVerifier: "test-login".padEnd(43, "-"),
+    redirectUri: "earword://signin",
+    nonce: "test-login-nonce",
+  };
+}
+
+export const testLoginProvider: IdentityProvider = {
+  authorize: () =>
+    new Promise((resolve) => {
+      testLoginStore.setState({
+        finish(loginName) {
+          testLoginStore.setState({ finish: null });
+          resolve(loginName === null ? null : buildTestLoginRequest(loginName));
+        },
+      });
+    }),
+};

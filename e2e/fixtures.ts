@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+
+import { test as baseTest, expect, type Page } from "@playwright/test";
+
+/** Fails a test whose page logs a warning or an error, other than a failed request. */
+export const test = baseTest.extend({
+  async page({ page }, runTest) {
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.message));
+    page.on("console", (message) => {
+      const isProblem = ["warning", "error"].includes(message.type());
+      const isFailedRequest = /Failed to load resource|WebSocket/.test(message.text());
+      if (isProblem && !isFailedRequest) problems.push(message.text());
+    });
+    await runTest(page);
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).filter({ visible: true }).last();
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole("tab", { name }).click();
+}
+
+export async function signIn(page: Page, loginName = `e2e-${randomUUID()}`) {
+  await page.goto("/");
+  await getButton(page, "Sign in").click({ timeout: 100_000 });
+  await page.getByLabel("Another login name").fill(loginName);
+  await page.keyboard.press("Enter");
+  await expect(getButton(page, "Settings")).toBeVisible();
+  return loginName;
+}
+
+export async function addWords(page: Page, text: string) {
+  await page.getByLabel("Add a word").fill(text);
+  await page.keyboard.press("Enter");
+  await expect(page.getByText(/^\d+ added/)).toBeVisible();
+}

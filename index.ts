@@ -1,0 +1,27 @@
+import { registerRootComponent } from "expo";
+import { preventAutoHideAsync } from "expo-splash-screen";
+import { createElement } from "react";
+
+import { App } from "@/App";
+import { createDeviceAdapters } from "@/platform/expo/createDeviceAdapters";
+import { createHttpTransport } from "@/platform/expo/httpTransport";
+import { createIdentityProvider } from "@/platform/expo/identityProvider";
+import { parseReleaseSettings } from "@/platform/releaseSettings";
+
+const settings = parseReleaseSettings({
+  EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL,
+  EXPO_PUBLIC_OIDC_ISSUER: process.env.EXPO_PUBLIC_OIDC_ISSUER,
+  EXPO_PUBLIC_OIDC_CLIENT_ID: process.env.EXPO_PUBLIC_OIDC_CLIENT_ID,
+});
+
+const adapters = {
+  ...createDeviceAdapters(),
+  http: createHttpTransport(settings.EXPO_PUBLIC_API_URL),
+  identityProvider: createIdentityProvider(
+    settings.EXPO_PUBLIC_OIDC_ISSUER,
+    settings.EXPO_PUBLIC_OIDC_CLIENT_ID,
+  ),
+};
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { adapters }));

@@ -1,0 +1,71 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useEffect, useRef, useState } from "react";
+
+import { CardRow } from "@/components/ui/Card";
+import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
+import { listContentStyle } from "@/components/ui/Screen";
+import { STAGE_LABELS } from "@/domain/formatting";
+import type { Word } from "@/domain/word";
+import { useToday } from "@/hooks/useToday";
+import { useDeleteWord, useWordSearch } from "@/hooks/useWords";
+import type { WordFilter } from "@/storage/wordQueries";
+
+import { WordRow } from "./WordRow";
+
+const PAGE_SIZE = 60;
+
+export function WordList({ searchText, stage }: WordFilter): ReactElement {
+  const today = useToday();
+  const deleteWord = useDeleteWord();
+  const listRef = useRef<FlashListRef<Word>>(null);
+  const filterKey = `${stage} ${searchText}`;
+  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
+  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const words = useWordSearch({ searchText, stage }, limit);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
+  if (!words) return <LoadingState />;
+  return (
+    <FlashList
+      ref={listRef}
+      data={words}
+      keyExtractor={(word) => word.id}
+      contentContainerStyle={listContentStyle}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReachedThreshold={1}
+      onEndReached={() => {
+        if (words.length === limit) setPaging({ filterKey, limit: limit + PAGE_SIZE });
+      }}
+      ListEmptyComponent={<NoMatches searchText={searchText} stage={stage} />}
+      renderItem={({ item, index }) => (
+        <CardRow index={index} rowCount={words.length}>
+          <WordRow word={item} today={today} onDelete={deleteWord} />
+        </CardRow>
+      )}
+    />
+  );
+}
+
+function NoMatches({ searchText, stage }: WordFilter): ReactElement {
+  if (stage && searchText === "") {
+    return (
+      <EmptyState
+        icon="stairs-up"
+        title={`No words in ${STAGE_LABELS[stage]}`}
+        message="Words start in New. Lessons and reviews move them to Learning, then to Learned."
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="magnify"
+      title="No matches"
+      message="Check the spelling, or tap + to add it as a new word."
+    />
+  );
+}

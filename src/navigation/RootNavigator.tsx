@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { useColors, useIsDark } from "@/theme/useTheme";
+
+import { linking } from "./linking";
+import type { RootParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+// A native modal would cover the sheets and toasts, so these screens are cards that slide up.
+const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } as const;
+
+const Stack = createNativeStackNavigator<RootParamList>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <NavigationContainer linking={linking} theme={useNavigationTheme()}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { accent, background, border, surface, text } = useColors();
+  const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
+  return {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, primary: accent, background, border, card: surface, text },
+  };
+}

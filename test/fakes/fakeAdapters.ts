@@ -1,0 +1,43 @@
+import { randomUUID } from "node:crypto";
+
+import { InMemoryServer } from "@dev/in-memory-server/inMemoryServer";
+
+import type { Adapters, HttpTransport } from "@/platform/adapters";
+
+import {
+  FakeAppLifecycle,
+  FakeClipboard,
+  FakeHaptics,
+  FakeIdentityProvider,
+  FakeNetworkMonitor,
+  FakeSecretStore,
+} from "./basicFakes";
+import { SqlJsDriver } from "./sqlJsDriver";
+
+export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
+
+/** One phone. Reuse the result to restart the app, and share `server` for a second phone. */
+export function createFakeAdapters(server = new InMemoryServer()) {
+  const networkMonitor = new FakeNetworkMonitor();
+  const http: HttpTransport = {
+    apiUrl: "http://localhost",
+    async fetch(request) {
+      if (!networkMonitor.state.isOnline) throw new TypeError("Network request failed");
+      return server.app.fetch(request);
+    },
+    openWebSocket: null,
+  };
+  const adapters = {
+    appLifecycle: new FakeAppLifecycle(),
+    clipboard: new FakeClipboard(),
+    createId: (): string => randomUUID(),
+    getNow: () => new Date(),
+    haptics: new FakeHaptics(),
+    http,
+    identityProvider: new FakeIdentityProvider(),
+    networkMonitor,
+    secretStore: new FakeSecretStore(),
+    sqlDriver: new SqlJsDriver(),
+  } satisfies Adapters;
+  return { ...adapters, server };
+}
