@@ -42,9 +42,8 @@ def build_api(lifespan: Lifespan | None = None) -> FastAPI:
         title="Earword",
         version="1.0.0",
         lifespan=lifespan,
-        # Both pages load scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation pages load scripts from a third party.
+        docs=None,
         generate_unique_id_function=lambda route: to_camel(route.name),
         responses=describe_errors(BodyTooLargeError, InvalidRequestError, ServiceUnavailableError),
     )

@@ -1,0 +1,57 @@
+from contextlib import contextmanager
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url
+
+from dev.databases import connect_to_server
+from earword.schema_migration import MIGRATIONS_DIRECTORY
+
+
+@contextmanager
+def interrupt_database(database_url):
+    """Close every connection to the test database and refuse new ones, as a restart does."""
+    name = make_url(database_url).database
+    with connect_to_server(database_url) as connection:
+        connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s",
+            [name],
+        )
+        try:
+            yield
+        finally:
+            connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+def test_migrations_match_the_models(session_factory):
+    config = Config(MIGRATIONS_DIRECTORY.parent / "alembic.ini")
+    with session_factory() as session:
+        config.attributes["connection"] = session.connection()
+
+        command.check(config)
+
+
+def test_health_returns_503_while_the_database_is_down(client, database_url):
+    assert client.get("/health").json() == {"status": "ok"}
+
+    with interrupt_database(database_url):
+        assert client.get("/health").status_code == 503
+
+
+def test_first_request_after_an_outage_succeeds(learner, database_url):
+    word_id = learner.add_word("candid")
+
+    with interrupt_database(database_url):
+        pass
+
+    assert learner.pull_word(word_id)["text"] == "candid"
+
+
+def test_websocket_signals_a_change_made_before_the_listener_reconnects(learner, database_url):
+    with learner.connect_live() as websocket:
+        with interrupt_database(database_url):
+            pass
+        learner.add_word("candid")
+
+        assert websocket.receive_json() == {"type": "pull"}

@@ -1,0 +1,96 @@
+"""Runs the API and a Celery worker process together, with real speech."""
+
+import hashlib
+import io
+import os
+import subprocess
+import sys
+from dataclasses import replace
+from datetime import UTC, datetime
+from pathlib import Path
+
+import av
+import pytest
+from sqlalchemy import func, select, text
+
+from earword.broker import create_celery_app
+from earword.lessons.models import LessonRow
+from earword.lessons.queue import CeleryLessonQueue
+from earword.sync.models import ProcessedOperationRow
+from earword.worker import create_worker_adapters, create_worker_app
+from tests.factories import LESSON_WORD_TEXTS, update_rows
+from tests.polling import wait_until
+
+
+@pytest.fixture
+def celery_app(settings):
+    with create_celery_app(settings) as celery_app:
+        yield celery_app
+
+
+@pytest.fixture
+def adapters(adapters, celery_app):
+    return replace(adapters, lesson_queue=CeleryLessonQueue(celery_app))
+
+
+@pytest.fixture
+def start_worker(settings, tmp_path):
+    processes = []
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "EARWORD_AUDIO_DIRECTORY": str(settings.audio_directory),
+        "EARWORD_REDIS_URL": "",
+        "EARWORD_S3_BUCKET": "",
+        "TMPDIR": str(tmp_path),
+    }
+
+    def start():
+        command = [sys.executable, "-m", "celery", "--quiet", "-A", "dev.worker", "worker"]
+        processes.append(subprocess.Popen(command, cwd=Path(__file__).parents[1], env=environment))
+        return processes[-1]
+
+    yield start
+    for process in processes:
+        process.kill()
+        process.wait()
+
+
+def test_lesson_plays_after_its_first_worker_is_killed(
+    client, learner, start_worker, session_factory, celery_app, settings
+):
+    lesson_id = learner.create_lesson()
+    first_worker = start_worker()
+    wait_until(lambda: learner.get_lesson(lesson_id)["generationStep"] != "queued")
+
+    first_worker.kill()
+    first_worker.wait()
+    update_rows(session_factory, LessonRow, lease_expires_at=datetime.now(UTC))
+    start_worker()
+    celery_app.send_task("recover_lessons")
+    wait_until(lambda: learner.get_lesson(lesson_id)["status"] != "generating", timeout_sec=180)
+
+    lesson = learner.get_lesson(lesson_id)
+    audio = client.get(lesson["audioUrl"]).content
+    assert hashlib.sha256(audio).hexdigest() == lesson["audioSha256"]
+    with av.open(io.BytesIO(audio)) as container:
+        assert container.duration / av.time_base == pytest.approx(lesson["durationSec"], abs=0.2)
+    assert len(list(settings.audio_directory.iterdir())) == 1
+    assert learner.get_remaining_lesson_count() == 2
+
+
+def test_pruning_deletes_delivered_messages_and_old_operations(learner, session_factory, settings):
+    learner.create_lesson()
+    update_rows(
+        session_factory, ProcessedOperationRow, processed_at=datetime(2000, 1, 1, tzinfo=UTC)
+    )
+    with session_factory.begin() as session:
+        session.execute(text("UPDATE kombu_message SET visible = false"))
+    learner.create_lesson()
+
+    create_worker_app(settings, create_worker_adapters(settings)).tasks["prune_expired_data"]()
+
+    with session_factory() as session:
+        assert session.scalars(text("SELECT visible FROM kombu_message")).all() == [True]
+        assert session.scalar(select(func.count(ProcessedOperationRow.id))) == len(
+            LESSON_WORD_TEXTS
+        )
