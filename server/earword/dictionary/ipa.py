@@ -21,6 +21,8 @@ ONSET_CLUSTERS = {
     "SH R", "T R", "T W", "TH R", "V Y",
 }  # fmt: skip
 ONSETS = ONSET_CLUSTERS | CONSONANTS.keys() - {"NG"}
+# The prefixes out, un and up keep their consonant: ˌaʊtˈweɪ.
+CLOSED_PREFIXES = {"AW0 T", "AW2 T", "AH2 N", "AH2 P"}
 STRESS_MARKS = {"1": "ˈ", "2": "ˌ"}
 
 
@@ -54,18 +56,19 @@ def _convert_token(token: list[str], has_stress_marks: bool) -> str:
 
 
 def _is_stress_marked(phonemes: list[str], vowel_index: int) -> bool:
-    """CMUdict stresses the prefixes of "increase" and "impress", which dictionaries do not."""
+    """CMUdict stresses the first syllables of "impress" and "acceleration"; dictionaries do not."""
     next_vowel = next(filter(is_vowel, phonemes[vowel_index + 1 :]), "")
-    is_weak_prefix = phonemes[vowel_index] == "IH2" and next_vowel.endswith("1")
-    return phonemes[vowel_index][-1] in STRESS_MARKS and not is_weak_prefix
+    vowel = phonemes[vowel_index]
+    is_weak = (vowel == "IH2" and next_vowel.endswith("1")) or vowel[-1] == next_vowel[-1:] == "2"
+    return vowel[-1] in STRESS_MARKS and not is_weak
 
 
 def _find_onset_index(phonemes: list[str], consonant_start_index: int, vowel_index: int) -> int:
     """Return the start of the longest consonant cluster that can begin the vowel's syllable."""
     if consonant_start_index == 0:
         return 0
-    if consonant_start_index == 1 and phonemes[0].startswith("AW") and phonemes[1] == "T":
-        consonant_start_index = 2  # The prefix "out" keeps its t: ˌaʊtˈweɪ.
+    if consonant_start_index == 1 and " ".join(phonemes[:2]) in CLOSED_PREFIXES:
+        consonant_start_index = 2
     indexes = range(consonant_start_index, vowel_index)
     onset_indexes = (index for index in indexes if " ".join(phonemes[index:vowel_index]) in ONSETS)
     return next(onset_indexes, vowel_index)
