@@ -64,7 +64,7 @@ class StatusResponse(CamelModel):
 class AppStoreClient:
     def __init__(self, settings: AppStoreSettings, transport: httpx2.BaseTransport) -> None:
         self._settings = settings
-        self._private_key = settings.app_store_private_key_path.read_text()
+        self._private_key = jwt.Key.load(settings.app_store_private_key_path.read_text(), "ES256")
         self._root_certificate = x509.load_der_x509_certificate(
             settings.app_store_root_certificate_path.read_bytes()
         )
@@ -144,4 +144,4 @@ class AppStoreClient:
             "exp": issued_at + API_TOKEN_LIFETIME,
         }
         headers = {"kid": self._settings.app_store_key_id}
-        return jwt.encode(claims, self._private_key, algorithm="ES256", headers=headers)
+        return jwt.encode(claims, self._private_key, headers=headers)

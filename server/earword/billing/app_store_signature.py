@@ -42,7 +42,7 @@ def verify_signed_payload(token: str, root_certificate: x509.Certificate) -> dic
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise TypeError("The leaf certificate must hold an elliptic curve key.")
-        payload = jwt.decode(token, public_key, algorithms=["ES256"])
+        payload = jwt.decode(token, jwt.Key.load(public_key, "ES256"))
         # A restored transaction can be older than its certificate's expiry.
         signed_at = SignedPayload.model_validate(payload).signed_at.astimezone(UTC)
         _verify_validity((leaf, intermediate, root_certificate), signed_at)

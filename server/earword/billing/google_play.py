@@ -6,6 +6,7 @@ from uuid import UUID
 
 import httpx2
 from authlib.integrations.httpx_client import AssertionClient
+from joserfc.jwk import RSAKey
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, SecretStr
 
 from earword.billing.errors import InvalidReceiptError
@@ -68,7 +69,7 @@ class GooglePlayClient:
             subject=None,
             audience=account.token_uri,
             claims={"scope": API_SCOPE},
-            key=account.private_key.get_secret_value(),
+            key=RSAKey.import_key(account.private_key.get_secret_value()),
             header={"alg": "RS256", "kid": account.private_key_id},
             transport=transport,
             timeout=REQUEST_TIMEOUT_SEC,
