@@ -48,7 +48,7 @@ class Matcher:
         if entry := self._find_entry(key):
             return Match(entry)
         own_senses = self._wordnet.find_senses(key)
-        if sum(sense.tag_count for sense in own_senses) >= MIN_INDEPENDENT_TAG_COUNT:
+        if _is_independent_word(key, own_senses):
             return Match(own_senses)
         lemma_match = self._match_lemma(key)
         if lemma_match and not (own_senses and _prefers_own_senses(own_senses, lemma_match)):
@@ -107,6 +107,13 @@ def _reduce_key(key: str) -> Iterator[tuple[str, PartsOfSpeech]]:
         while part_of_speech:
             yield remainder, frozenset({part_of_speech})
             part_of_speech, remainder = split_prefix(remainder)
+
+
+def _is_independent_word(key: str, senses: list[WordNetSense]) -> bool:
+    """A past participle is never independent: the verb's entry explains "absorbed" well."""
+    if sum(sense.tag_count for sense in senses) < MIN_INDEPENDENT_TAG_COUNT:
+        return False
+    return not (key.endswith("ed") and senses[0].part_of_speech == "adjective")
 
 
 def _has_part_of_speech(entry: StoredEntry, parts_of_speech: PartsOfSpeech) -> bool:

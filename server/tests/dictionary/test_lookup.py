@@ -85,6 +85,7 @@ def test_single_word_does_not_match_a_phrase_with_an_article(small_dictionary):
         ("thrives", "thrive"),
         ("thriving", "thrive"),
         ("mitigated", "mitigate"),
+        ("absorbed", "absorb"),
         ("met", "meet"),
         ("criteria", "criterion"),
         ("tidier", "tidy"),
