@@ -33,11 +33,15 @@ class Dictionary:
         match = self._matcher.find_match(build_key(text))
         if match is None:
             return None
+        # The final accent is all that tells the nouns "résumé" and "exposé" from the verbs.
+        preferred: PartsOfSpeech = (
+            frozenset({"noun"}) if text.lower().endswith("é") else match.preferred_parts_of_speech
+        )
         if isinstance(match.target, StoredEntry):
-            stored_senses = _sort_senses(match.target.senses, match.preferred_parts_of_speech)
+            stored_senses = _sort_senses(match.target.senses, preferred)
             senses = [Sense(**sense.model_dump(exclude_none=True)) for sense in stored_senses]
             return self._build_entry(match.target.headword, "dictionary", senses)
-        wordnet_senses = _sort_senses(match.target, match.preferred_parts_of_speech)
+        wordnet_senses = _sort_senses(match.target, preferred)
         headword, senses = build_wordnet_senses(wordnet_senses, self._wordnet, self._entry_index)
         return self._build_entry(headword, "wordnet", senses)
 

@@ -9,7 +9,7 @@ from earword.dictionary.entry_index import EntryIndex
 from earword.dictionary.wordnet import WordNet
 
 MAX_SUGGESTION_COUNT = 3
-MAX_CANDIDATE_COUNT = 10
+MAX_CANDIDATE_COUNT = 15
 MAX_SHORT_WORD_LENGTH = 4
 
 
@@ -17,13 +17,14 @@ class SpellingSuggester:
     def __init__(self, entry_index: EntryIndex, wordnet: WordNet) -> None:
         self._entries_by_key = entry_index.entries_by_key
         self._wordnet = wordnet
-        self._entry_keys_by_length: dict[int, list[str]] = defaultdict(list)
-        for key in self._entries_by_key:
-            self._entry_keys_by_length[len(key)].append(key)
-        # The initial is rarely mistyped, and restricting it makes the search ten times faster.
+        # Comparing only words with the same first letter is ten times faster. Dictionary words
+        # are also indexed by their last letter, which finds them after a mistyped first letter.
         self._words_by_initial_and_length: dict[tuple[str, int], list[str]] = defaultdict(list)
-        for word in wordnet.list_words():
+        for word in dict.fromkeys([*self._entries_by_key, *wordnet.list_words()]):
             self._words_by_initial_and_length[word[0], len(word)].append(word)
+        self._entry_keys_by_final_and_length: dict[tuple[str, int], list[str]] = defaultdict(list)
+        for key in self._entries_by_key:
+            self._entry_keys_by_final_and_length[key[-1], len(key)].append(key)
 
     def suggest_spellings(self, key: str) -> list[str]:
         """Rank by edit distance, then dictionary words before WordNet's, then by frequency.
@@ -33,7 +34,7 @@ class SpellingSuggester:
         max_distance = 1 if len(key) <= MAX_SHORT_WORD_LENGTH else 2
         words: list[str] = []
         for length in range(len(key) - max_distance, len(key) + max_distance + 1):
-            words += self._entry_keys_by_length.get(length, [])
+            words += self._entry_keys_by_final_and_length.get((key[-1:], length), [])
             words += self._words_by_initial_and_length.get((key[:1], length), [])
         matches = process.extract(
             key, words, scorer=OSA.distance, score_cutoff=max_distance, limit=MAX_CANDIDATE_COUNT

@@ -20,6 +20,12 @@ def test_common_word_hides_the_proper_noun(small_dictionary):
     assert not any("Wisconsin" in sense.definition for sense in entry.senses)
 
 
+def test_final_accent_selects_the_noun(small_dictionary):
+    entries = [small_dictionary.look_up(word) for word in ("résumé", "resume")]
+
+    assert [entry.senses[0].part_of_speech for entry in entries] == ["noun", "verb"]
+
+
 def test_proper_noun_keeps_its_capital(small_dictionary):
     assert small_dictionary.look_up("portugal").headword == "Portugal"
 
