@@ -63,13 +63,16 @@ export function applyReviewEvent(schedule: Schedule, event: ScheduleInput): Sche
   }
 }
 
-/** Computes the schedule from a word's whole history, in the same order on every device. */
-export function replayReviewEvents(createdLocalDate: LocalDate, events: ReviewEvent[]): Schedule {
+/** Returns a word's events without undos and their targets, in the same order on every device. */
+export function getEffectiveEvents(events: ReviewEvent[]): ReviewEvent[] {
   const undoneEventIds = new Set(events.map((event) => event.targetEventId));
   return events
-    .filter((event) => !undoneEventIds.has(event.id))
-    .sort((left, right) => left.atMs - right.atMs || (left.id < right.id ? -1 : 1))
-    .reduce(applyReviewEvent, createSchedule(createdLocalDate));
+    .filter((event) => event.type !== "undo" && !undoneEventIds.has(event.id))
+    .sort((left, right) => left.atMs - right.atMs || (left.id < right.id ? -1 : 1));
+}
+
+export function replayReviewEvents(createdLocalDate: LocalDate, events: ReviewEvent[]): Schedule {
+  return getEffectiveEvents(events).reduce(applyReviewEvent, createSchedule(createdLocalDate));
 }
 
 function applyKnew(schedule: Schedule, event: ScheduleInput): Schedule {

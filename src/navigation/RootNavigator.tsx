@@ -3,6 +3,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { EditWordScreen } from "@/components/edit-word/EditWordScreen";
+import { ReviewScreen } from "@/components/review/ReviewScreen";
+import { WordDetailScreen } from "@/components/word-detail/WordDetailScreen";
 import { useColors, useIsDark } from "@/theme/useTheme";
 
 import { linking } from "./linking";
@@ -20,6 +23,9 @@ export function RootNavigator(): ReactElement {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Review" component={ReviewScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="WordDetail" component={WordDetailScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>
     </NavigationContainer>

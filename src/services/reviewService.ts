@@ -1,5 +1,10 @@
 import { toLocalDate } from "@/domain/localDate";
-import { applyReviewEvent, type ReviewAnswer, type ReviewEvent } from "@/domain/schedule";
+import {
+  applyReviewEvent,
+  getEffectiveEvents,
+  type ReviewAnswer,
+  type ReviewEvent,
+} from "@/domain/schedule";
 import type { SqlExecutor } from "@/platform/adapters";
 import { enqueueOperations } from "@/storage/outboxRepository";
 import { getReviewEventsByWordId, insertReviewEvents } from "@/storage/reviewEventRepository";
@@ -53,12 +58,30 @@ export class ReviewService {
       return { wordId, event, schedule: applyReviewEvent(schedule, event) };
     });
     const events = updates.map((update) => update.event);
-    await insertReviewEvents(sql, events);
+    await this.saveEvents(sql, events);
     await saveSchedules(sql, updates);
+    return events;
+  }
+
+  /** Gives a word without reviews the history of another, inside the caller's write. */
+  async copyHistory(sql: SqlExecutor, sourceWordId: string, targetWordId: string): Promise<void> {
+    const { createId } = this.context.adapters;
+    const eventsByWordId = await getReviewEventsByWordId(sql, [sourceWordId, targetWordId]);
+    if (eventsByWordId.get(targetWordId)?.length) return;
+    const sourceEvents = getEffectiveEvents(eventsByWordId.get(sourceWordId) ?? []);
+    await this.saveEvents(
+      sql,
+      sourceEvents.map((event) => ({ ...event, id: createId(), wordId: targetWordId })),
+    );
+    await replaySchedules(sql, [targetWordId]);
+  }
+
+  private async saveEvents(sql: SqlExecutor, events: ReviewEvent[]): Promise<void> {
+    const { createId } = this.context.adapters;
+    await insertReviewEvents(sql, events);
     await enqueueOperations(
       sql,
       events.map((event) => buildAddEventOperation(createId(), event)),
     );
-    return events;
   }
 }

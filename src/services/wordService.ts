@@ -54,7 +54,7 @@ export class WordService {
     return this.write((sql) => this.setDeleted(sql, wordId, false));
   }
 
-  /** Replaces a word with `text`, keeping the learner's own notes. Resolves to the new word's id. */
+  /** Replaces a word with `text`, keeping its edits and progress. Resolves to the new word's id. */
   replaceSpelling(wordId: string, text: string): Promise<string> {
     const newWordId = this.getWordId(text);
     return this.write(async (sql) => {
@@ -67,6 +67,7 @@ export class WordService {
       }
       if (result.addedWordIds.length > 0) {
         await this.saveFields(sql, newWordId, { editedDefinition, editedExamples });
+        await this.reviews.copyHistory(sql, wordId, newWordId);
       }
       await this.setDeleted(sql, wordId, true);
       return newWordId;

@@ -81,5 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, maxHeight: 160, textAlignVertical: "top" },
+  multiline: { minHeight: 72, maxHeight: 160, textAlignVertical: "top" },
 }));

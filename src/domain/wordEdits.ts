@@ -1,0 +1,49 @@
+import type { WordFields } from "@/api/types";
+
+import { getWordContent, type Word } from "./word";
+
+export interface WordForm {
+  spelling: string;
+  definition: string;
+  examples: string[];
+  note: string;
+}
+
+export function buildWordForm(word: Word): WordForm {
+  return {
+    spelling: word.text,
+    definition: word.definition ?? "",
+    examples: word.examples,
+    note: word.note ?? "",
+  };
+}
+
+/**
+ * Returns only the fields that the learner changed, so that edits from other devices survive.
+ * A value that is empty or equal to the dictionary's clears the edit.
+ */
+export function getChangedFields(word: Word, form: WordForm): WordFields {
+  const initialForm = buildWordForm(word);
+  const original = getWordContent({ ...word, editedDefinition: null, editedExamples: null });
+  const definition = collapseWhitespace(form.definition);
+  const examples = form.examples.map(collapseWhitespace).filter((example) => example !== "");
+  const note = form.note.trim();
+
+  const fields: WordFields = {};
+  if (definition !== initialForm.definition) {
+    fields.editedDefinition = definition === original.definition ? null : definition || null;
+  }
+  if (!areListsEqual(examples, initialForm.examples)) {
+    fields.editedExamples = areListsEqual(examples, original.examples) ? null : examples;
+  }
+  if (note !== initialForm.note) fields.note = note || null;
+  return fields;
+}
+
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, " ").trim();
+}
+
+function areListsEqual(left: string[], right: string[]): boolean {
+  return left.length === right.length && left.every((text, index) => text === right[index]);
+}
