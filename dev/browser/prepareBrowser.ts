@@ -7,6 +7,7 @@ import type { Adapters } from "@/platform/adapters";
 import { basicAdapters } from "@/platform/expo/basicAdapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 
+import { browserFileStore } from "./browserFileStore";
 import { browserSecretStore } from "./browserSecretStore";
 
 /** Loads what the browser preview lacks, and returns its stand-ins for the phone's adapters. */
@@ -16,6 +17,7 @@ export async function prepareBrowser(): Promise<Omit<Adapters, ServerAdapterName
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   return {
     ...basicAdapters,
+    fileStore: browserFileStore,
     // Browsers log a warning for vibration without a user gesture.
     haptics: { playTick() {}, playSuccess() {} },
     secretStore: browserSecretStore,

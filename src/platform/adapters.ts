@@ -1,5 +1,7 @@
 import type { SignInRequest } from "@/api/types";
 
+import type { FileStore } from "./fileStore";
+
 export type Unsubscribe = () => void;
 
 export type SqlParameter = string | number | null;
@@ -66,6 +68,7 @@ export interface Adapters {
   appLifecycle: AppLifecycle;
   clipboard: Clipboard;
   createId(): string;
+  fileStore: FileStore;
   getNow(): Date;
   haptics: Haptics;
   http: HttpTransport;

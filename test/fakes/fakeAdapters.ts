@@ -12,6 +12,7 @@ import {
   FakeNetworkMonitor,
   FakeSecretStore,
 } from "./basicFakes";
+import { FakeFileStore } from "./fakeFileStore";
 import { SqlJsDriver } from "./sqlJsDriver";
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -31,6 +32,7 @@ export function createFakeAdapters(server = new InMemoryServer()) {
     appLifecycle: new FakeAppLifecycle(),
     clipboard: new FakeClipboard(),
     createId: (): string => randomUUID(),
+    fileStore: new FakeFileStore(http),
     getNow: () => new Date(),
     haptics: new FakeHaptics(),
     http,

@@ -1,5 +1,6 @@
 import type { Adapters } from "../adapters";
 import { basicAdapters } from "./basicAdapters";
+import { fileStore } from "./fileStore";
 import { secretStore } from "./secretStore";
 
 /** The adapters that an entry point chooses together with its server. */
@@ -8,6 +9,7 @@ export type ServerAdapterName = "http" | "identityProvider";
 export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
   return {
     ...basicAdapters,
+    fileStore,
     secretStore,
   };
 }
