@@ -3,6 +3,7 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { createElement } from "react";
 
 import { App } from "@/App";
+import { unavailableBilling } from "@/platform/billing";
 import { createDeviceAdapters } from "@/platform/expo/createDeviceAdapters";
 import { createHttpTransport } from "@/platform/expo/httpTransport";
 import { createIdentityProvider } from "@/platform/expo/identityProvider";
@@ -16,6 +17,7 @@ const settings = parseReleaseSettings({
 
 const adapters = {
   ...createDeviceAdapters(),
+  billing: unavailableBilling,
   http: createHttpTransport(settings.EXPO_PUBLIC_API_URL),
   identityProvider: createIdentityProvider(
     settings.EXPO_PUBLIC_OIDC_ISSUER,

@@ -6,6 +6,8 @@ import type { Adapters } from "@/platform/adapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 import { createHttpTransport } from "@/platform/expo/httpTransport";
 
+import { FakeBilling } from "./billing/fakeBilling";
+import { showTestStoreDialog, TestStoreDialog } from "./billing/TestStoreDialog";
 import { TestLoginDialog } from "./test-login/TestLoginDialog";
 import { testLoginProvider } from "./test-login/testLoginProvider";
 
@@ -27,6 +29,7 @@ function createDevHttpTransport(): Adapters["http"] {
 const LoadedApp = lazy(async () => {
   const adapters: Adapters = {
     ...(await loadDeviceAdapters()),
+    billing: new FakeBilling(showTestStoreDialog),
     http: createDevHttpTransport(),
     identityProvider: testLoginProvider,
   };
@@ -39,6 +42,7 @@ export function DevApp(): ReactElement {
     <Suspense>
       <LoadedApp />
       <TestLoginDialog />
+      <TestStoreDialog />
     </Suspense>
   );
 }

@@ -1,7 +1,7 @@
 import formatDuration from "format-duration";
 
 import { countDaysBetween, type LocalDate } from "./localDate";
-import type { Stage } from "./schedule";
+import { isDue, type Schedule, type Stage } from "./schedule";
 import { MAX_WORD_LENGTH, MAX_WORD_TOKEN_COUNT, type WordViolation } from "./wordText";
 
 export const STAGE_LABELS: Record<Stage, string> = {
@@ -34,6 +34,13 @@ export function formatDueDate(dueDate: LocalDate, today: LocalDate): string {
   const dayCount = countDaysBetween(today, dueDate);
   if (dayCount <= 0) return "Due today";
   return dayCount === 1 ? "Tomorrow" : `In ${formatCount(dayCount, "day")}`;
+}
+
+export function describeSuggestionReason(schedule: Schedule, today: LocalDate): string {
+  if (schedule.lapses > 0 && schedule.stage === "learning") {
+    return `Forgotten ${["once", "twice"][schedule.lapses - 1] ?? `${schedule.lapses} times`}`;
+  }
+  return isDue(schedule, today) ? "Due today" : "New";
 }
 
 /** "candid, blunt and 5 more", where `totalCount` includes the words in `texts`. */

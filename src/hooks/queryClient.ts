@@ -9,6 +9,8 @@ export function describeError(error: unknown): string {
   if (error instanceof NetworkError) return "No connection. Check it and try again.";
   if (!(error instanceof ApiError)) return "That didn't work. Please try again.";
   if (error.status === 401) return "Please sign in again on the Home screen.";
+  if (error.code === "too_many_active_lessons")
+    return "Please wait until your other lessons are ready.";
   if (error.status === 429) return "That was a lot at once. Please try again in a minute.";
   return "Earword has a problem right now. Please try again soon.";
 }

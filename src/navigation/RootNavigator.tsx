@@ -3,8 +3,11 @@ import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { CreateLessonScreen } from "@/components/create-lesson/CreateLessonScreen";
 import { EditWordScreen } from "@/components/edit-word/EditWordScreen";
+import { LicencesScreen } from "@/components/licences/LicencesScreen";
 import { ReviewScreen } from "@/components/review/ReviewScreen";
+import { SettingsScreen } from "@/components/settings/SettingsScreen";
 import { WordDetailScreen } from "@/components/word-detail/WordDetailScreen";
 import { useColors, useIsDark } from "@/theme/useTheme";
 
@@ -23,8 +26,15 @@ export function RootNavigator(): ReactElement {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen
+            name="CreateLesson"
+            component={CreateLessonScreen}
+            options={SLIDE_UP_OPTIONS}
+          />
           <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen name="Review" component={ReviewScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>

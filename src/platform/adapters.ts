@@ -1,5 +1,7 @@
 import type { SignInRequest } from "@/api/types";
 
+import type { Billing } from "./billing";
+
 import type { FileStore } from "./fileStore";
 
 export type Unsubscribe = () => void;
@@ -66,6 +68,7 @@ export interface Clipboard {
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface Adapters {
   appLifecycle: AppLifecycle;
+  billing: Billing;
   clipboard: Clipboard;
   createId(): string;
   fileStore: FileStore;

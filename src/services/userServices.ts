@@ -1,4 +1,5 @@
 import { AccountService } from "./accountService";
+import { BillingService } from "./billingService";
 import type { BackgroundService, ServiceContext } from "./context";
 import { EnrichmentQueue } from "./enrichmentQueue";
 import { GenerationMonitor } from "./generationMonitor";
@@ -12,6 +13,7 @@ import { WordService } from "./wordService";
 
 export interface UserServices extends ServiceContext {
   account: AccountService;
+  billing: BillingService;
   enrichment: EnrichmentQueue;
   lessons: LessonService;
   reviews: ReviewService;
@@ -26,6 +28,7 @@ export function createUserServices(context: ServiceContext): UserServices {
   const synchronizer = new Synchronizer(context);
   const syncScheduler = new SyncScheduler(context, synchronizer);
   const account = new AccountService(context);
+  const billing = new BillingService(context, account);
   const enrichment = new EnrichmentQueue(context, synchronizer);
   const reviews = new ReviewService(context);
   const lessons = new LessonService(context, synchronizer, reviews);
@@ -34,6 +37,7 @@ export function createUserServices(context: ServiceContext): UserServices {
   return {
     ...context,
     account,
+    billing,
     enrichment,
     lessons,
     reviews,
@@ -45,6 +49,7 @@ export function createUserServices(context: ServiceContext): UserServices {
       syncScheduler,
       new LiveUpdates(context, () => syncScheduler.requestSync()),
       account,
+      billing,
       enrichment,
       new GenerationMonitor(context, lessons),
     ],

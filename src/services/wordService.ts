@@ -27,6 +27,11 @@ export interface AddWordsResult {
   rejectedWords: RejectedWord[];
 }
 
+/** Returns the ids of the added words and of those that were saved already. */
+export function getSavedIds({ addedWordIds, duplicates }: AddWordsResult): string[] {
+  return [...new Set([...addedWordIds, ...duplicates.map((duplicate) => duplicate.wordId)])];
+}
+
 export class WordService {
   constructor(
     private readonly context: Pick<ServiceContext, "adapters" | "database" | "userId">,

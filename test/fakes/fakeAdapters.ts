@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { FakeBilling } from "@dev/billing/fakeBilling";
 import { InMemoryServer } from "@dev/in-memory-server/inMemoryServer";
 
 import type { Adapters, HttpTransport } from "@/platform/adapters";
@@ -30,6 +31,7 @@ export function createFakeAdapters(server = new InMemoryServer()) {
   };
   const adapters = {
     appLifecycle: new FakeAppLifecycle(),
+    billing: new FakeBilling(async () => "purchased"),
     clipboard: new FakeClipboard(),
     createId: (): string => randomUUID(),
     fileStore: new FakeFileStore(http),

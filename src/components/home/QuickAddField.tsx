@@ -6,17 +6,14 @@ import { Button } from "@/components/ui/Button";
 import { TextField } from "@/components/ui/TextField";
 import { useServices } from "@/hooks/useServices";
 import { describeAddResult, useWordEntry, WORD_INPUT_PROPS } from "@/hooks/useWordEntry";
-import type { AddWordsResult } from "@/services/wordService";
+import { type AddWordsResult, getSavedIds } from "@/services/wordService";
 
 export function QuickAddField(): ReactElement {
   const navigation = useNavigation();
   const { toasts } = useServices();
 
   function handleSaved(result: AddWordsResult): void {
-    const [wordId, ...otherWordIds] = [
-      ...result.addedWordIds,
-      ...result.duplicates.map((duplicate) => duplicate.wordId),
-    ];
+    const [wordId, ...otherWordIds] = getSavedIds(result);
     Keyboard.dismiss();
     toasts.show(describeAddResult(result), {
       label: "View",

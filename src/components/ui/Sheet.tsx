@@ -22,11 +22,13 @@ interface SheetProps {
   isOpen: boolean;
   /** The learner closed the sheet. It is not called when `isOpen` became false first. */
   onClose(): void;
+  /** Replaces the close button. */
+  action?: ReactNode;
   /** Rendered in a portal at the root, where `useNavigation` returns the root navigator. */
   children: ReactNode;
 }
 
-export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactElement {
+export function Sheet({ title, isOpen, onClose, action, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
@@ -85,7 +87,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
                 {title}
               </Text>
             </Fill>
-            <IconButton icon="close" label="Close" fill="surface" onPress={onClose} />
+            {action || <IconButton icon="close" label="Close" fill="surface" onPress={onClose} />}
           </Row>
           {children}
         </View>

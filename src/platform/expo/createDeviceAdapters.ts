@@ -4,7 +4,7 @@ import { fileStore } from "./fileStore";
 import { secretStore } from "./secretStore";
 
 /** The adapters that an entry point chooses together with its server. */
-export type ServerAdapterName = "http" | "identityProvider";
+export type ServerAdapterName = "billing" | "http" | "identityProvider";
 
 export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
   return {

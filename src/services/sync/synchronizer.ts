@@ -4,11 +4,16 @@ import { createStore } from "zustand/vanilla";
 import { readBody } from "@/api/client";
 import type { PullResponse } from "@/api/types";
 import type { DataScope } from "@/storage/database";
-import { deleteOperations, getPendingOperations } from "@/storage/outboxRepository";
+import {
+  countPendingOperations,
+  deleteOperations,
+  getPendingOperations,
+} from "@/storage/outboxRepository";
 import { getStaleScheduleWordIds, replaySchedules } from "@/storage/scheduleRepository";
 import { SYNC_CURSOR } from "@/storage/storedValues";
 import { getValue, setValue } from "@/storage/valueRepository";
 
+import { logUnexpectedError } from "../backgroundTask";
 import type { ServiceContext } from "../context";
 import { enqueueReupload } from "./reupload";
 import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
@@ -26,6 +31,12 @@ export class Synchronizer {
 
   pushOutbox(): Promise<void> {
     return this.queue.add(() => this.push());
+  }
+
+  /** Pushes the outbox if the server is reachable. Resolves to the count of operations left. */
+  async flushOutbox(): Promise<number> {
+    await this.pushOutbox().catch(logUnexpectedError);
+    return this.context.database.read(countPendingOperations);
   }
 
   synchronize(): Promise<void> {

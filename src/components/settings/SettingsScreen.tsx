@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import Constants from "expo-constants";
+import type { ReactElement } from "react";
+
+import { StackHeader } from "@/components/ui/Headers";
+import { Icon } from "@/components/ui/Icon";
+import { ListItem } from "@/components/ui/ListItem";
+import { Screen } from "@/components/ui/Screen";
+
+import { AccountSection } from "./AccountSection";
+import { PlanSection } from "./PlanSection";
+import { SettingsSection } from "./SettingsSection";
+
+export function SettingsScreen(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen header={<StackHeader title="Settings" />}>
+      <PlanSection />
+      <AccountSection />
+      <SettingsSection title="About">
+        <ListItem
+          title="Licences"
+          accessory={<Icon name="chevron-right" color="textMuted" />}
+          onPress={() => navigation.navigate("Licences")}
+        />
+        <ListItem title="Version" subtitle={Constants.expoConfig?.version} />
+      </SettingsSection>
+    </Screen>
+  );
+}
