@@ -87,7 +87,8 @@ def test_pruning_deletes_delivered_messages_and_old_operations(learner, session_
         session.execute(text("UPDATE kombu_message SET visible = false"))
     learner.create_lesson()
 
-    create_worker_app(settings, create_worker_adapters(settings)).tasks["prune_expired_data"]()
+    worker_app = create_worker_app(settings, create_worker_adapters(settings, store_clients={}))
+    worker_app.tasks["prune_expired_data"]()
 
     with session_factory() as session:
         assert session.scalars(text("SELECT visible FROM kombu_message")).all() == [True]

@@ -4,19 +4,17 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
-import jwt
 from pydantic import SecretStr
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import AuthSessionRow, DeletedUserRow
 from earword.errors import AccountDeletedError, UnauthorizedError
+from earword.tokens import decode_token, encode_token
 
 SESSION_LIFETIME = timedelta(days=90)
 # Extending the expiry on every request would turn each read into a write.
 SESSION_EXTENSION_INTERVAL = timedelta(days=1)
-TOKEN_ALGORITHM = "HS256"
-TOKEN_AUDIENCE = "earword:session"
 
 
 @dataclass(frozen=True)
@@ -30,18 +28,15 @@ def create_auth_session(session: Session, user_id: UUID, secret_key: SecretStr) 
     session_id = uuid4()
     expires_at = datetime.now(UTC) + SESSION_LIFETIME
     session.add(AuthSessionRow(user_id=user_id, id=session_id, expires_at=expires_at))
-    payload = {"sub": str(user_id), "sid": str(session_id), "aud": TOKEN_AUDIENCE}
-    return jwt.encode(payload, secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    claims = {"sub": str(user_id), "sid": str(session_id)}
+    return encode_token(claims, "earword:session", secret_key)
 
 
 def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
-    try:
-        payload = jwt.decode(
-            token, secret_key.get_secret_value(), [TOKEN_ALGORITHM], audience=TOKEN_AUDIENCE
-        )
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("The session token is invalid.") from error
-    return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+    claims = decode_token(token, "earword:session", secret_key)
+    if claims is None:
+        raise UnauthorizedError("The session token is invalid.")
+    return SessionClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
 def verify_auth_session(session: Session, claims: SessionClaims) -> None:

@@ -2,14 +2,11 @@ import shutil
 from datetime import UTC, datetime
 from pathlib import Path
 
-import jwt
 from pydantic import SecretStr
 
 from earword.audio_storage.storage import AUDIO_URL_LIFETIME
 from earword.errors import NotFoundError
-
-TOKEN_ALGORITHM = "HS256"
-TOKEN_AUDIENCE = "earword:audio"
+from earword.tokens import decode_token, encode_token
 
 
 class DirectoryAudioStorage:
@@ -17,7 +14,7 @@ class DirectoryAudioStorage:
 
     def __init__(self, directory: Path, secret_key: SecretStr) -> None:
         self._directory = directory
-        self._secret_key = secret_key.get_secret_value()
+        self._secret_key = secret_key
 
     def save_file(self, audio_key: str, source_path: Path) -> None:
         # No URL names the key until the copy has finished, so it needs no staging file.
@@ -28,20 +25,12 @@ class DirectoryAudioStorage:
         (self._directory / audio_key).unlink(missing_ok=True)
 
     def create_signed_url(self, audio_key: str, api_base_url: str) -> str:
-        expires_at = datetime.now(UTC) + AUDIO_URL_LIFETIME
-        payload = {"sub": audio_key, "aud": TOKEN_AUDIENCE, "exp": expires_at}
-        token = jwt.encode(payload, self._secret_key, TOKEN_ALGORITHM)
+        claims = {"sub": audio_key, "exp": datetime.now(UTC) + AUDIO_URL_LIFETIME}
+        token = encode_token(claims, "earword:audio", self._secret_key)
         return f"{api_base_url.rstrip('/')}/audio/{audio_key}?token={token}"
 
     def resolve_signed_path(self, audio_key: str, token: str) -> Path:
-        try:
-            jwt.decode(
-                token,
-                self._secret_key,
-                [TOKEN_ALGORITHM],
-                audience=TOKEN_AUDIENCE,
-                subject=audio_key,
-            )
-        except jwt.InvalidTokenError as error:
-            raise NotFoundError("The audio URL is invalid or has expired.") from error
+        claims = decode_token(token, "earword:audio", self._secret_key)
+        if claims is None or claims["sub"] != audio_key:
+            raise NotFoundError("The audio URL is invalid or has expired.")
         return self._directory / audio_key

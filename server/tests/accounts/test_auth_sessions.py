@@ -2,10 +2,12 @@ from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import select
 
 from earword.accounts.auth_sessions import delete_expired_auth_sessions
 from earword.accounts.models import AuthSessionRow
+from earword.tokens import encode_token
 from tests.factories import sign_in, update_rows
 
 
@@ -23,7 +25,7 @@ def test_second_sign_in_returns_the_same_account(client, learner):
 
 def test_token_signed_with_another_key_returns_401(learner):
     payload = jwt.decode(learner.token, options={"verify_signature": False})
-    forged_token = jwt.encode(payload, "another-key-of-at-least-32-characters", "HS256")
+    forged_token = encode_token(payload, "earword:session", SecretStr("k" * 32))
 
     assert replace(learner, token=forged_token).get("/account").status_code == 401
 

@@ -39,13 +39,13 @@ def client(issuer, database_url):
         yield test_client
 
 
-def authorize(issuer, login_name, scope="openid email"):
+def authorize(issuer, login_name):
     """Play the app's part of the flow, and return the SignInRequest that it would send."""
     code_verifier, nonce = generate_token(48), generate_token(16)
     parameters = {
         "client_id": "earword",
         "response_type": "code",
-        "scope": scope,
+        "scope": "openid email",
         "redirect_uri": REDIRECT_URI,
         "code_challenge": create_s256_code_challenge(code_verifier),
         "code_challenge_method": "S256",
