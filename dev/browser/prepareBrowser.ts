@@ -7,6 +7,7 @@ import type { Adapters } from "@/platform/adapters";
 import { basicAdapters } from "@/platform/expo/basicAdapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 
+import { createBrowserAudioPlayers } from "./browserAudioPlayers";
 import { browserFileStore } from "./browserFileStore";
 import { browserSecretStore } from "./browserSecretStore";
 
@@ -17,6 +18,7 @@ export async function prepareBrowser(): Promise<Omit<Adapters, ServerAdapterName
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
   return {
     ...basicAdapters,
+    ...createBrowserAudioPlayers(),
     fileStore: browserFileStore,
     // Browsers log a warning for vibration without a user gesture.
     haptics: { playTick() {}, playSuccess() {} },

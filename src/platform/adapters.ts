@@ -1,5 +1,6 @@
 import type { SignInRequest } from "@/api/types";
 
+import type { AudioPlayer } from "./audioPlayer";
 import type { Billing } from "./billing";
 
 import type { FileStore } from "./fileStore";
@@ -70,12 +71,14 @@ export interface Adapters {
   appLifecycle: AppLifecycle;
   billing: Billing;
   clipboard: Clipboard;
+  clipPlayer: AudioPlayer;
   createId(): string;
   fileStore: FileStore;
   getNow(): Date;
   haptics: Haptics;
   http: HttpTransport;
   identityProvider: IdentityProvider;
+  lessonPlayer: AudioPlayer;
   networkMonitor: NetworkMonitor;
   secretStore: SecretStore;
   sqlDriver: SqlDriver;

@@ -4,6 +4,9 @@ import type { BackgroundService, ServiceContext } from "./context";
 import { EnrichmentQueue } from "./enrichmentQueue";
 import { GenerationMonitor } from "./generationMonitor";
 import { LessonService } from "./lessonService";
+import { PlaybackService } from "./playback/playbackService";
+import { PronunciationCache } from "./playback/pronunciationCache";
+import { PronunciationService } from "./playback/pronunciationService";
 import { ReviewService } from "./reviewService";
 import { SettingsService } from "./settingsService";
 import { LiveUpdates } from "./sync/liveUpdates";
@@ -16,6 +19,8 @@ export interface UserServices extends ServiceContext {
   billing: BillingService;
   enrichment: EnrichmentQueue;
   lessons: LessonService;
+  playback: PlaybackService;
+  pronunciation: PronunciationService;
   reviews: ReviewService;
   settings: SettingsService;
   synchronizer: Synchronizer;
@@ -34,12 +39,18 @@ export function createUserServices(context: ServiceContext): UserServices {
   const lessons = new LessonService(context, synchronizer, reviews);
   const words = new WordService(context, reviews);
   const settings = new SettingsService(context);
+  const requestSync = (): void => syncScheduler.requestSync();
+  const playback = new PlaybackService(context, lessons, { getAudioUri: async () => null }, requestSync);
+  const pronunciationCache = new PronunciationCache(context);
+  const pronunciation = new PronunciationService(context, pronunciationCache, playback);
   return {
     ...context,
     account,
     billing,
     enrichment,
     lessons,
+    playback,
+    pronunciation,
     reviews,
     settings,
     synchronizer,
@@ -47,11 +58,14 @@ export function createUserServices(context: ServiceContext): UserServices {
     backgroundServices: [
       context.connectivity,
       syncScheduler,
-      new LiveUpdates(context, () => syncScheduler.requestSync()),
+      new LiveUpdates(context, requestSync),
       account,
       billing,
       enrichment,
       new GenerationMonitor(context, lessons),
+      playback,
+      pronunciationCache,
+      pronunciation,
     ],
   };
 }

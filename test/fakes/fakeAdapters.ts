@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { FakeBilling } from "@dev/billing/fakeBilling";
+import { SAMPLE_AUDIO_FIELDS } from "@dev/in-memory-server/cannedContent";
 import { InMemoryServer } from "@dev/in-memory-server/inMemoryServer";
 
 import type { Adapters, HttpTransport } from "@/platform/adapters";
@@ -13,6 +14,7 @@ import {
   FakeNetworkMonitor,
   FakeSecretStore,
 } from "./basicFakes";
+import { FakeAudioPlayer } from "./fakeAudioPlayer";
 import { FakeFileStore } from "./fakeFileStore";
 import { SqlJsDriver } from "./sqlJsDriver";
 
@@ -29,16 +31,21 @@ export function createFakeAdapters(server = new InMemoryServer()) {
     },
     openWebSocket: null,
   };
+  const fileStore = new FakeFileStore(http);
+  const canReadUri = (uri: string) =>
+    uri.startsWith("file:") ? fileStore.hasUri(uri) : networkMonitor.state.isOnline;
   const adapters = {
     appLifecycle: new FakeAppLifecycle(),
     billing: new FakeBilling(async () => "purchased"),
     clipboard: new FakeClipboard(),
+    clipPlayer: new FakeAudioPlayer(1, canReadUri),
     createId: (): string => randomUUID(),
-    fileStore: new FakeFileStore(http),
+    fileStore,
     getNow: () => new Date(),
     haptics: new FakeHaptics(),
     http,
     identityProvider: new FakeIdentityProvider(),
+    lessonPlayer: new FakeAudioPlayer(SAMPLE_AUDIO_FIELDS.durationSec, canReadUri),
     networkMonitor,
     secretStore: new FakeSecretStore(),
     sqlDriver: new SqlJsDriver(),

@@ -1,4 +1,6 @@
 import type { Adapters } from "../adapters";
+import { loadArtworkUri } from "./artwork";
+import { createAudioPlayers } from "./audioPlayers";
 import { basicAdapters } from "./basicAdapters";
 import { fileStore } from "./fileStore";
 import { secretStore } from "./secretStore";
@@ -9,6 +11,7 @@ export type ServerAdapterName = "billing" | "http" | "identityProvider";
 export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
   return {
     ...basicAdapters,
+    ...createAudioPlayers(loadArtworkUri),
     fileStore,
     secretStore,
   };
