@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HomeScreen } from "@/components/home/HomeScreen";
+import { LessonsScreen } from "@/components/lessons/LessonsScreen";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { WordsScreen } from "@/components/words/WordsScreen";
 import { fontFamilies, spacing } from "@/theme/tokens";
@@ -48,6 +49,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Words" component={WordsScreen} />
+      <Tab.Screen name="Lessons" component={LessonsScreen} />
     </Tab.Navigator>
   );
 }

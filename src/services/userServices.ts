@@ -1,6 +1,7 @@
 import { AccountService } from "./accountService";
 import { BillingService } from "./billingService";
 import type { BackgroundService, ServiceContext } from "./context";
+import { DownloadService } from "./downloads/downloadService";
 import { EnrichmentQueue } from "./enrichmentQueue";
 import { GenerationMonitor } from "./generationMonitor";
 import { LessonService } from "./lessonService";
@@ -17,6 +18,7 @@ import { WordService } from "./wordService";
 export interface UserServices extends ServiceContext {
   account: AccountService;
   billing: BillingService;
+  downloads: DownloadService;
   enrichment: EnrichmentQueue;
   lessons: LessonService;
   playback: PlaybackService;
@@ -40,13 +42,15 @@ export function createUserServices(context: ServiceContext): UserServices {
   const words = new WordService(context, reviews);
   const settings = new SettingsService(context);
   const requestSync = (): void => syncScheduler.requestSync();
-  const playback = new PlaybackService(context, lessons, { getAudioUri: async () => null }, requestSync);
+  const downloads = new DownloadService(context, lessons);
+  const playback = new PlaybackService(context, lessons, downloads, requestSync);
   const pronunciationCache = new PronunciationCache(context);
   const pronunciation = new PronunciationService(context, pronunciationCache, playback);
   return {
     ...context,
     account,
     billing,
+    downloads,
     enrichment,
     lessons,
     playback,
@@ -63,6 +67,7 @@ export function createUserServices(context: ServiceContext): UserServices {
       billing,
       enrichment,
       new GenerationMonitor(context, lessons),
+      downloads,
       playback,
       pronunciationCache,
       pronunciation,

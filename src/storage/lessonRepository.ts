@@ -5,6 +5,8 @@ import type { SqlExecutor } from "@/platform/adapters";
 import { insertRows, JSON_VALUES, queryJsonColumn } from "./sqlHelpers";
 import { getSavedWordIds } from "./wordRepository";
 
+const NO_LIMIT = -1;
+
 export async function saveLessonRecords(sql: SqlExecutor, records: LessonRecord[]): Promise<void> {
   const rows = records.map((record) => ({
     id: record.id,
@@ -40,9 +42,10 @@ export function getLessonRecords(sql: SqlExecutor, lessonIds: string[]): Promise
 }
 
 /** Newest first. `wordIds` leaves deleted words out; `words` still names all that are spoken. */
-export async function getLessons(sql: SqlExecutor): Promise<LessonRecord[]> {
-  const statement = "SELECT record FROM lessons WHERE NOT is_deleted ORDER BY created_at_ms DESC";
-  return omitDeletedWordIds(sql, await queryJsonColumn(sql, statement));
+export async function getLessons(sql: SqlExecutor, limit = NO_LIMIT): Promise<LessonRecord[]> {
+  const statement =
+    "SELECT record FROM lessons WHERE NOT is_deleted ORDER BY created_at_ms DESC LIMIT ?";
+  return omitDeletedWordIds(sql, await queryJsonColumn(sql, statement, [limit]));
 }
 
 export async function getLesson(sql: SqlExecutor, lessonId: string): Promise<LessonRecord | null> {

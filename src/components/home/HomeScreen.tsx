@@ -13,6 +13,7 @@ import { useClockValue } from "@/hooks/useToday";
 import { sumStageCounts, useStageCounts } from "@/hooks/useWords";
 
 import { DueWordsCard } from "./DueWordsCard";
+import { LatestLessons } from "./LatestLessons";
 import { QuickAddField } from "./QuickAddField";
 import { SyncBanner } from "./SyncBanner";
 
@@ -57,6 +58,7 @@ export function HomeScreen(): ReactElement {
           <StageCountRow counts={counts} />
         </Card>
       )}
+      <LatestLessons />
       {hasWords && (
         <Button
           label="Create lesson"

@@ -8,6 +8,7 @@ import { ListItem } from "@/components/ui/ListItem";
 import { Screen } from "@/components/ui/Screen";
 
 import { AccountSection } from "./AccountSection";
+import { DownloadsSection } from "./DownloadsSection";
 import { PlanSection } from "./PlanSection";
 import { SettingsSection } from "./SettingsSection";
 
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Settings" />}>
       <PlanSection />
+      <DownloadsSection />
       <AccountSection />
       <SettingsSection title="About">
         <ListItem
