@@ -10,9 +10,9 @@ from numpy.typing import NDArray
 from earword.speech.synthesizer import SAMPLE_RATE, Samples
 
 TARGET_LOUDNESS_LUFS = -16.0
-SILENCE_THRESHOLD_RATIO = 0.01
+SILENCE_THRESHOLD_RATIO = 0.002
 # Keeps weak consonants that are below the threshold, and holds the fades.
-EDGE_SAMPLE_COUNT = SAMPLE_RATE * 25 // 1000
+EDGE_SAMPLE_COUNT = SAMPLE_RATE * 30 // 1000
 
 # ITU-R BS.1770: K-weighting biquads (specified at 48 kHz) and 400 ms blocks every 100 ms.
 K_WEIGHTING_SAMPLE_RATE = 48_000

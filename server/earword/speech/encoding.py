@@ -11,6 +11,9 @@ import numpy as np
 from earword.speech.synthesizer import SAMPLE_RATE, Samples
 
 BIT_RATE = 48_000
+# The fast coder takes a quarter of the time. Noise substitution replaces speech harmonics with
+# noise at this bit rate, which measurably lowers intelligibility.
+ENCODER_OPTIONS = {"aac_coder": "fast", "aac_pns": "0"}
 # -3 dBFS leaves room for the overshoot of AAC decoding. `latency` keeps the line times exact.
 LIMITER_OPTIONS = "limit=0.71:attack=3:release=30:level=false:latency=true"
 
@@ -24,9 +27,8 @@ def encode_m4a(chunks: Iterable[Samples], output_path: Path) -> None:
         str(output_path), "w", format="ipod", options={"movflags": "+faststart"}
     ) as container:
         stream = container.add_stream(
-            "aac", rate=SAMPLE_RATE, layout="mono", options={"aac_coder": "fast"}
+            "aac", rate=SAMPLE_RATE, layout="mono", options=ENCODER_OPTIONS, bit_rate=BIT_RATE
         )
-        stream.bit_rate = BIT_RATE
         for frame in _limit_peaks(chunks):
             container.mux(stream.encode(frame))
         container.mux(stream.encode(None))

@@ -11,7 +11,7 @@ import numpy as np
 
 from earword.speech.clips import load_clip
 from earword.speech.engines import EngineRequest, SpeechEngine, create_engine
-from earword.speech.phonemes import alias_homographs, build_lexicon
+from earword.speech.phonemes import build_lexicon
 from earword.speech.settings import SpeechSettings
 from earword.speech.synthesizer import Samples, Speaker, SpeechSynthesizer, Utterance
 from earword.speech.text import sanitize_speech_text
@@ -38,7 +38,7 @@ class EngineSynthesizer:
         with TemporaryDirectory(prefix="earword-speech-") as directory:
             requests = {
                 utterance: EngineRequest(
-                    sanitized_text=alias_homographs(sanitize_speech_text(utterance.text), lexicon),
+                    sanitized_text=sanitize_speech_text(utterance.text),
                     is_slow=utterance.is_slow,
                     output_path=Path(directory, f"{index}.wav"),
                 )

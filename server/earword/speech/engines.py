@@ -6,7 +6,14 @@ from dataclasses import dataclass
 from pathlib import Path
 from typing import Protocol
 
-from earword.speech.phonemes import Lexicon, format_festival_syllables, format_flite_phones
+from earword.dictionary.pronunciation import UNSTRESSED_TOKENS
+from earword.speech.phonemes import (
+    Lexicon,
+    apply_aliases,
+    create_aliases,
+    format_festival_syllables,
+    format_flite_phones,
+)
 from earword.speech.settings import VoiceName
 from earword.speech.synthesizer import SpeechError
 
@@ -14,6 +21,8 @@ ENGINE_TIMEOUT_SEC = 60
 SLOW_SPEECH_RATE = 0.75
 # Lisp cells. The default heap of ten million cells costs 327 MB per process.
 FESTIVAL_HEAP_SIZE = 1_000_000
+# Festival guesses these from their context, whatever the lexicon says.
+FESTIVAL_HOMOGRAPHS = frozenset({"read", "lead"})
 
 
 @dataclass(frozen=True)
@@ -32,12 +41,15 @@ class FliteEngine:
     voice: str
 
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
+        # flite guesses homographs and spells out unusual words. Function words need no alias,
+        # and would lose their weak accent with one.
+        aliases = create_aliases(token for token in lexicon if token not in UNSTRESSED_TOKENS)
         # A lexicon file rather than SSML: in SSML mode flite drops a final one-word sentence
         # and the punctuation after a <phoneme> element.
         lexicon_path = requests[0].output_path.with_suffix(".lex")
         lexicon_path.write_text(
             "".join(
-                f"{token} : {format_flite_phones(phonemes)}\n"
+                f"{aliases.get(token, token)} : {format_flite_phones(phonemes)}\n"
                 for token, phonemes in lexicon.items()
             )
         )
@@ -45,7 +57,8 @@ class FliteEngine:
             command = ["flite", "-voice", self.voice, "-add_lex", str(lexicon_path)]
             if request.is_slow:
                 command += ["--setf", f"duration_stretch={1 / SLOW_SPEECH_RATE:.2f}"]
-            _run_engine([*command, "-t", request.sanitized_text, "-o", str(request.output_path)])
+            text = apply_aliases(request.sanitized_text, aliases)
+            _run_engine([*command, "-t", text, "-o", str(request.output_path)])
 
 
 @dataclass(frozen=True)
@@ -53,17 +66,21 @@ class FestivalEngine:
     voice: str
 
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
+        aliases = create_aliases(token for token in lexicon if token in FESTIVAL_HOMOGRAPHS)
         statements = [f"(voice_{self.voice})", "(set! base_params hts_engine_params)"]
-        statements += [
-            f'(lex.add.entry \'("{token}" nil ({format_festival_syllables(phonemes)})))'
-            for token, phonemes in lexicon.items()
-        ]
+        for token, phonemes in lexicon.items():
+            # Festival's own entry for "to" carries a tag, and outranks an untagged entry.
+            tag = "to" if token == "to" else "nil"
+            syllables = format_festival_syllables(phonemes)
+            statements.append(
+                f'(lex.add.entry \'("{aliases.get(token, token)}" {tag} ({syllables})))'
+            )
         for request in requests:
             rate = SLOW_SPEECH_RATE if request.is_slow else 1.0
+            text = apply_aliases(request.sanitized_text, aliases)
             statements += [
                 f'(set! hts_engine_params (cons \'("-r" {rate}) base_params))',
-                f'(utt.save.wave (SynthText "{request.sanitized_text}")'
-                f' "{request.output_path}" \'riff)',
+                f'(utt.save.wave (SynthText "{text}") "{request.output_path}" \'riff)',
             ]
         script_path = requests[0].output_path.with_suffix(".scm")
         script_path.write_text("\n".join(statements))

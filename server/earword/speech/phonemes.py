@@ -11,10 +11,6 @@ PHONEME_PATTERN = re.compile(
     r"(?:A[AEHOWY]|E[HRY]|I[HY]|O[WY]|U[HW])[012]|[BDFGKLMNPRSTVWYZ]|[CDHJSTZ]H|NG"
 )
 
-# Both engines guess these from their context before they consult the lexicon, so a forced
-# pronunciation needs a spelling that they do not recognise.
-HOMOGRAPH_ALIASES = {"read": "readq", "lead": "leadq"}
-
 Lexicon = dict[str, list[str]]
 
 
@@ -34,17 +30,22 @@ def pair_token_phonemes(spelling: str, phonemes: str) -> list[tuple[str, list[st
 
 def build_lexicon(pronunciations: Iterable[tuple[str, str]]) -> Lexicon:
     return {
-        HOMOGRAPH_ALIASES.get(token, token): token_phonemes
+        token: token_phonemes
         for spelling, phonemes in pronunciations
         for token, token_phonemes in pair_token_phonemes(spelling, phonemes)
     }
 
 
-def alias_homographs(text: str, lexicon: Lexicon) -> str:
-    for token, alias in HOMOGRAPH_ALIASES.items():
-        if alias in lexicon:
-            text = re.sub(rf"\b{token}\b", alias, text, flags=re.IGNORECASE)
-    return text
+def create_aliases(tokens: Iterable[str]) -> dict[str, str]:
+    """Map each token to a pronounceable nonsense spelling.
+
+    An engine rewrites some tokens before it consults the lexicon, but no rule matches an alias.
+    """
+    return {token: f"tavo{'ba' * index}n" for index, token in enumerate(tokens, start=1)}
+
+
+def apply_aliases(text: str, aliases: dict[str, str]) -> str:
+    return re.sub(r"[A-Za-z']+", lambda match: aliases.get(match[0].lower(), match[0]), text)
 
 
 def format_flite_phones(phonemes: list[str]) -> str:

@@ -1,12 +1,11 @@
 """Orders the selected exercises in time, with each word's recalls at growing intervals."""
 
-from collections.abc import Collection
+from collections.abc import Mapping
 from dataclasses import dataclass
 from itertools import cycle
 
 from earword.lessons.script.lesson_plan import LessonPlan
 from earword.lessons.script.lines import Exercise, ScriptLine, Slot
-from earword.lessons.script.pace import Pace
 from earword.lessons.script.timing import GetSpeechSec, measure_lines
 from earword.lessons.script.word_plan import WordPlan
 
@@ -26,6 +25,8 @@ LATE_CHAPTER_SLOTS = (
 MIN_RESUMED_SEC = 14
 MIN_PRACTICE_SECTION_EXERCISE_COUNT = 3
 
+WordLines = tuple[WordPlan, list[ScriptLine]]
+
 
 @dataclass(frozen=True)
 class PendingRecall:
@@ -36,16 +37,20 @@ class PendingRecall:
 
 class Arranger:
     def __init__(
-        self, plan: LessonPlan, selected: Collection[Exercise], get_speech_sec: GetSpeechSec
+        self,
+        plan: LessonPlan,
+        sec_by_exercise: Mapping[Exercise, float],
+        get_speech_sec: GetSpeechSec,
     ) -> None:
+        """`sec_by_exercise` holds the selected exercises and their durations."""
         self._plan = plan
         self._get_speech_sec = get_speech_sec
         self._exercises = {
-            word_plan: [exercise for exercise in word_plan.exercises if exercise in selected]
+            word_plan: [exercise for exercise in word_plan.exercises if exercise in sec_by_exercise]
             for word_plan in plan.word_plans
         }
         self._quiz_end_sec = sum(
-            self._measure(exercise.lines) for exercise in selected if exercise.slot != Slot.RECAP
+            sec for exercise, sec in sec_by_exercise.items() if exercise.slot is not Slot.RECAP
         )
         self._interruption_lines = cycle(plan.interruption_lines)
         self._lines: list[ScriptLine] = []
@@ -93,15 +98,12 @@ class Arranger:
 
     def _interrupt_with_recalls(self, next_lines: list[ScriptLine]) -> bool:
         """Ask the questions that are due before `next_lines`, and return whether there were any."""
-        recall = self._find_due_recall(next_lines)
-        if recall and self._plan.pace is not Pace.SHORT:
-            self._append([next(self._interruption_lines)])
-        self._append_due_recalls(next_lines)
-        return recall is not None
-
-    def _append_due_recalls(self, next_lines: list[ScriptLine]) -> None:
+        if self._find_due_recall(next_lines) is None:
+            return False
+        self._append([next(self._interruption_lines)])
         while recall := self._find_due_recall(next_lines):
             self._append_recall(recall)
+        return True
 
     def _find_due_recall(self, next_lines: list[ScriptLine]) -> PendingRecall | None:
         """Return a recall whose due time is nearer to now than to the end of `next_lines`."""
@@ -128,7 +130,7 @@ class Arranger:
             self._append_practice(practice)
         self._append_quiz(quiz)
 
-    def _interleave_practice(self) -> list[tuple[WordPlan, list[ScriptLine]]]:
+    def _interleave_practice(self) -> list[WordLines]:
         """Spread each word's exercises evenly over the section."""
         positioned_exercises = []
         for word_index, (word_plan, exercises) in enumerate(self._exercises.items()):
@@ -141,20 +143,22 @@ class Arranger:
         positioned_exercises.sort(key=lambda item: item[0])
         return [(word_plan, lines) for _, word_plan, lines in positioned_exercises]
 
-    def _append_practice(self, practice: list[tuple[WordPlan, list[ScriptLine]]]) -> None:
+    def _append_practice(self, practice: list[WordLines]) -> None:
         while practice:
-            # A word waits while it is recently heard or about to be asked.
-            word_plan, lines = min(
-                practice,
-                key=lambda item: self._is_recently_heard(item[0]) or self._is_due_soon(item[0]),
-            )
+            word_plan, lines = min(practice, key=lambda item: self._rank_practice(*item))
             if recall := self._find_due_recall(lines):
                 self._append_recall(recall)
             else:
                 practice.remove((word_plan, lines))
                 self._append(lines, word_plan)
 
-    def _append_quiz(self, quiz: list[tuple[WordPlan, list[ScriptLine]]]) -> None:
+    def _rank_practice(self, word_plan: WordPlan, lines: list[ScriptLine]) -> tuple[bool, bool]:
+        """Defer a word that was just heard or is about to be asked, and a repeated pattern."""
+        previous_types = [line.line_type for line in self._lines[-len(lines) :]]
+        is_same_pattern = previous_types == [line.line_type for line in lines]
+        return self._is_recently_heard(word_plan) or self._is_due_soon(word_plan), is_same_pattern
+
+    def _append_quiz(self, quiz: list[WordLines]) -> None:
         while quiz or self._pending_recalls:
             waiting_plans = {recall.word_plan for recall in self._pending_recalls}
             ready = [item for item in quiz if item[0] not in waiting_plans]

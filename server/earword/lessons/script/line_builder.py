@@ -2,6 +2,8 @@
 
 from dataclasses import replace
 
+from lemminflect import getAllLemmas
+
 from earword.lessons.lesson_word import LessonWord
 from earword.lessons.script.gaps import GAP, contains_headword, mask_headword
 from earword.lessons.script.lines import Pause, ScriptLine
@@ -81,6 +83,11 @@ class LineBuilder:
 
 def _build_template_values(word: LessonWord) -> dict[str, str]:
     definition = " ".join(word.definition.split()).rstrip(".!?;:, ")
+    # WordNet writes a verb's definition without "to".
+    first_token = definition.partition(" ")[0]
+    is_bare_infinitive = first_token in getAllLemmas(first_token, "VERB").get("VERB", ())
+    if word.part_of_speech in ("verb", "phrasal verb") and is_bare_infinitive:
+        definition = f"to {definition}"
     # An adjective's "used for one purpose" is its meaning, not a description of its use.
     describes_use = definition.startswith("used ") and word.part_of_speech != "adjective"
     kind = "phrase" if " " in word.headword else "word"

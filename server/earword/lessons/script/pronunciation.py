@@ -31,7 +31,7 @@ def build_pronunciation(builder: LineBuilder) -> Exercise:
 
 def build_rhythm_drill(builder: LineBuilder) -> Exercise | None:
     """The stress pattern on a neutral syllable ("da-DA-da"), then the word."""
-    stress_digits = [digit for _, digits in _get_token_stresses(builder) for digit in digits]
+    stress_digits = "".join(digits for _, digits in _get_token_stresses(builder))
     if len(stress_digits) < 2 or stress_digits.count("1") != 1:
         return None
     syllables = ["DA" if digit == "1" else "da" for digit in stress_digits]
@@ -70,38 +70,36 @@ def build_spelling_question(builder: LineBuilder) -> Exercise | None:
     return Exercise(Slot.PRACTICE, lines)
 
 
-def _get_token_stresses(builder: LineBuilder) -> list[tuple[str, list[str]]]:
+def _get_token_stresses(builder: LineBuilder) -> list[tuple[str, str]]:
     """Return each token with the stress digit of each of its syllables."""
     word = builder.word
     pairs = pair_token_phonemes(word.headword, word.phonemes) if word.phonemes else []
     return [
-        (token, [phoneme[-1] for phoneme in phonemes if is_vowel(phoneme)])
+        (token, "".join(phoneme[-1] for phoneme in phonemes if is_vowel(phoneme)))
         for token, phonemes in pairs
     ]
 
 
 def _describe_stress(builder: LineBuilder) -> list[ScriptLine]:
     token_stresses = _get_token_stresses(builder)
-    stressed_tokens = [(token, digits) for token, digits in token_stresses if "1" in digits]
+    stressed_tokens = {token: digits for token, digits in token_stresses if "1" in digits}
     if not stressed_tokens:
         return []
-    token, digits = max(stressed_tokens, key=lambda token_stress: len(token_stress[1]))
+    token, digits = max(stressed_tokens.items(), key=lambda item: len(item[1]))
+    is_phrase = len(token_stresses) > 1
+    if len(digits) == 1 and is_phrase:
+        noun = "the words" if len(stressed_tokens) > 1 else "the word"
+        tokens = f"{noun} {' and '.join(map(quote_text, stressed_tokens))}"
+        return [builder.build_narration(templates.PHRASE_STRESS, tokens=tokens)]
+    if len(digits) == 1:
+        return [builder.build_narration(templates.ONE_SYLLABLE)]
     if len(digits) > len(templates.NUMBER_NAMES):
         return []
-    if len(token_stresses) == 1:
-        variants: tuple[str, ...] = templates.STRESS if len(digits) > 1 else templates.ONE_SYLLABLE
-    elif len(digits) > 1:
-        variants = templates.TOKEN_STRESS
-    else:
-        variants = templates.PHRASE_STRESS
-    # Where CMUdict marks two primary stresses ("engineer"), the last is the main one.
-    stress_index = "".join(digits).rindex("1")
-    is_evenly_stressed = variants is templates.PHRASE_STRESS and len(stressed_tokens) > 1
-    stressed_names = [name for name, _ in stressed_tokens] if is_evenly_stressed else [token]
     line = builder.build_narration(
-        variants,
-        token=" and ".join(map(quote_text, stressed_names)),
+        templates.TOKEN_STRESS if is_phrase else templates.STRESS,
+        token=quote_text(token),
         count=templates.NUMBER_NAMES[len(digits) - 1],
-        ordinal=templates.ORDINAL_NAMES[stress_index],
+        # Where CMUdict marks two primary stresses ("engineer"), the last is the main one.
+        ordinal=templates.ORDINAL_NAMES[digits.rindex("1")],
     )
     return [line]

@@ -1,7 +1,8 @@
 """Chooses the exercises that fill a lesson's target duration."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Mapping
+from uuid import UUID
 
 from earword.lessons.script.arrangement import Arranger
 from earword.lessons.script.lesson_plan import LessonPlan
@@ -31,33 +32,36 @@ class Selection:
     def __init__(self, plan: LessonPlan, get_speech_sec: GetSpeechSec) -> None:
         self._plan = plan
         self._get_speech_sec = get_speech_sec
-        self._exercises = [
-            exercise for word_plan in plan.word_plans for exercise in word_plan.required_exercises
-        ]
-        self.lines = self._arrange(self._exercises)
+        self._sec_by_exercise = {
+            exercise: measure_lines(exercise.lines, get_speech_sec)
+            for word_plan in plan.word_plans
+            for exercise in word_plan.required_exercises
+        }
+        self._arrange()
 
     def add_fairly(self, candidates: Mapping[WordPlan, list[Exercise]]) -> None:
         """Offer each next exercise to the word that has the least time for its weight."""
         queues = {word_plan: list(queue) for word_plan, queue in candidates.items() if queue}
         while queues:
-            word_plan = min(queues, key=lambda item: self._measure_word(item) / _get_weight(item))
+            word_plan = min(
+                queues, key=lambda item: self._sec_by_word_id[item.word.word_id] / _get_weight(item)
+            )
             self._add_if_allowed(word_plan, queues[word_plan].pop(0))
             if not queues[word_plan]:
                 del queues[word_plan]
 
     def _add_if_allowed(self, word_plan: WordPlan, exercise: Exercise) -> None:
-        if exercise.prerequisite and exercise.prerequisite not in self._exercises:
-            return
-        if self._exceeds_repetition_limit(exercise):
-            return
-        exercise_sec = self._measure(exercise.lines)
-        if self._measure_word(word_plan) + exercise_sec > MAX_SEC_PER_WORD:
-            return
-        max_duration_sec = self._plan.target_sec * TARGET_OVERSHOOT_RATIO
-        if self._measure(self.lines) + exercise_sec > max_duration_sec:
-            return
-        self._exercises.append(exercise)
-        self.lines = self._arrange(self._exercises)
+        exercise_sec = measure_lines(exercise.lines, self._get_speech_sec)
+        word_sec = self._sec_by_word_id[word_plan.word.word_id]
+        lesson_sec = sum(self._sec_by_word_id.values())
+        if (
+            (exercise.prerequisite is None or exercise.prerequisite in self._sec_by_exercise)
+            and word_sec + exercise_sec <= MAX_SEC_PER_WORD
+            and lesson_sec + exercise_sec <= self._plan.target_sec * TARGET_OVERSHOOT_RATIO
+            and not self._exceeds_repetition_limit(exercise)
+        ):
+            self._sec_by_exercise[exercise] = exercise_sec
+            self._arrange()
 
     def _exceeds_repetition_limit(self, exercise: Exercise) -> bool:
         use_counts = Counter(line.entry_text for line in [*self.lines, *exercise.lines])
@@ -66,15 +70,14 @@ class Selection:
             for line in exercise.lines
         )
 
-    def _arrange(self, exercises: list[Exercise]) -> list[ScriptLine]:
-        return Arranger(self._plan, exercises, self._get_speech_sec).arrange_lines()
-
-    def _measure_word(self, word_plan: WordPlan) -> float:
-        word_id = word_plan.word.word_id
-        return self._measure([line for line in self.lines if line.word_id == word_id])
-
-    def _measure(self, lines: list[ScriptLine]) -> float:
-        return measure_lines(lines, self._get_speech_sec)
+    def _arrange(self) -> None:
+        """Rebuild the lines, because the transitions between exercises take time as well."""
+        self.lines = Arranger(
+            self._plan, self._sec_by_exercise, self._get_speech_sec
+        ).arrange_lines()
+        self._sec_by_word_id: dict[UUID | None, float] = defaultdict(float)
+        for line in self.lines:
+            self._sec_by_word_id[line.word_id] += measure_lines([line], self._get_speech_sec)
 
 
 def _get_weight(word_plan: WordPlan) -> float:

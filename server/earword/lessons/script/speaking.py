@@ -8,6 +8,8 @@ from earword.lessons.script.lines import Exercise, Pause, Slot
 MIN_PART_TOKEN_COUNT = 2
 MAX_BUILD_UP_TOKEN_COUNT = 18
 MAX_PARTIAL_STEP_COUNT = 2
+# Linking words and exclamations do not fit into a question.
+QUESTION_PARTS_OF_SPEECH = ("noun", "verb", "adjective", "phrasal verb")
 # A part that starts with one of these sounds like a phrase.
 CLAUSE_OPENERS = frozenset(
     {"and", "but", "so", "because", "when", "if", "while", "although", "until", "unless", "or"}
@@ -113,7 +115,9 @@ def build_collocation_sentence(builder: LineBuilder, collocation: str) -> Exerci
     return Exercise(Slot.PRACTICE, lines)
 
 
-def build_own_question(builder: LineBuilder) -> Exercise:
+def build_own_question(builder: LineBuilder) -> Exercise | None:
+    if builder.word.part_of_speech not in QUESTION_PARTS_OF_SPEECH:
+        return None
     return Exercise(
         Slot.PRACTICE, [builder.build_prompt(templates.OWN_QUESTION, Pause.SPEAK_FREELY)]
     )

@@ -66,9 +66,9 @@ TOKEN_STRESS = (
     "The stress in {token} is on the {ordinal} syllable.",
 )
 PHRASE_STRESS = (
-    "Stress {token}.",
-    "The main stress is on {token}.",
-    "Say it as one unit, and stress {token}.",
+    "Stress {tokens}.",
+    "The stress falls on {tokens}.",
+    "Say it as one unit, and stress {tokens}.",
 )
 REPEAT_WORD = ("Your turn.", "Now you.", "Say it.", "You try it.", "Repeat it.", "Try saying it.")
 
@@ -217,11 +217,6 @@ RHYTHM = (
     "Let's check the rhythm of {word}. Copy each one.",
     "Listen to the beat of {word}, and repeat.",
     "Tap your finger on the strong syllable of {word}, and repeat.",
-)
-COLLOCATION_REVIEW = (
-    "Remember what goes with {word}? Say these again.",
-    "Two useful combinations with {word}, once more. Repeat them.",
-    "Let's make {word} automatic. Repeat these.",
 )
 
 QUIZ_HEADING = (

@@ -69,7 +69,7 @@ class WordPlanner:
             coverage = [sound, final_recall, collocations, usage_note, say_aloud, second_recall]
             coverage += [dialogue, *examples[1:]]
         else:
-            examples = self._build_examples(self._sentences[1:] or self._sentences)
+            examples = self._build_examples(self._sentences[1:])
             say_aloud = teaching.build_say_aloud(builder, next(iter(self._sentences), None))
             required = [*opening, sound, say_aloud, second_recall, final_recall, recap]
             coverage = [*examples[:1], collocations, usage_note, dialogue, *examples[1:]]

@@ -8,7 +8,7 @@ from earword.lessons.script.gaps import contains_headword
 
 Variants = tuple[str, ...]
 
-MIN_CONCISE_VARIANT_COUNT = 2
+MIN_CONCISE_VARIANT_COUNT = 3
 PLACEHOLDER_PATTERN = re.compile(r"\{\w+\}")
 SENTENCE_START_PATTERN = re.compile(r"(^|[.?!] )(\u201c?[a-z])")
 
