@@ -1,10 +1,13 @@
-from collections.abc import Iterable, Iterator
+"""Database plumbing. Statements on hot paths are module constants, since building one is slow."""
+
+from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
 from pydantic import TypeAdapter
+from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
     URL,
@@ -16,9 +19,10 @@ from sqlalchemy import (
     TypeDecorator,
     Uuid,
     any_,
+    bindparam,
     create_engine,
-    literal,
     make_url,
+    text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import Engine
@@ -63,9 +67,22 @@ class PydanticJson(TypeDecorator[Value]):
         return None if value is None else self.adapter.validate_python(value)
 
 
-def is_any_of(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Like IN, but with one array parameter, so that every batch size shares one statement."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+def is_in_ids(column: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """Like IN, but with one array parameter, `ids`, so every batch size shares one statement."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
+
+
+def insert_missing_rows(
+    session: Session, table: type[Base], rows: Sequence[Mapping[str, object]]
+) -> None:
+    """Insert complete rows as one JSON parameter, skipping those whose key exists."""
+    if rows:
+        name = table.__tablename__
+        statement = text(
+            f"INSERT INTO {name} SELECT * FROM json_populate_recordset(NULL::{name}, :rows)"
+            " ON CONFLICT DO NOTHING"
+        )
+        session.connection().execute(statement, {"rows": to_json(rows).decode()})
 
 
 def parse_database_url(database_url: str) -> URL:

@@ -12,6 +12,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine
 
 from earword.adapters import ApiAdapters
 from earword.database import SessionFactory
@@ -24,6 +25,7 @@ from earword.sync.notifications import RevisionListener
 class AppState:
     settings: ServerSettings
     adapters: ApiAdapters
+    engine: Engine
     session_factory: SessionFactory
     rate_limiter: RateLimiter
     revision_listener: RevisionListener
@@ -34,16 +36,14 @@ async def get_app_state(connection: HTTPConnection) -> AppState:
     return app_state
 
 
+async def get_session_factory(connection: HTTPConnection) -> SessionFactory:
+    return (await get_app_state(connection)).session_factory
+
+
+async def get_adapters(connection: HTTPConnection) -> ApiAdapters:
+    return (await get_app_state(connection)).adapters
+
+
 State = Annotated[AppState, Depends(get_app_state)]
-
-
-async def get_session_factory(state: State) -> SessionFactory:
-    return state.session_factory
-
-
-async def get_adapters(state: State) -> ApiAdapters:
-    return state.adapters
-
-
 Database = Annotated[SessionFactory, Depends(get_session_factory)]
 Adapters = Annotated[ApiAdapters, Depends(get_adapters)]

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import delete
+from sqlalchemy import Connection, and_, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import AuthSessionRow, DeletedUserRow
@@ -15,6 +15,11 @@ from earword.tokens import decode_token, encode_token
 SESSION_LIFETIME = timedelta(days=90)
 # Extending the expiry on every request would turn each read into a write.
 SESSION_EXTENSION_INTERVAL = timedelta(days=1)
+
+IS_NAMED_SESSION = and_(
+    AuthSessionRow.user_id == bindparam("owner_id"), AuthSessionRow.id == bindparam("session_id")
+)
+SELECT_EXPIRY = select(AuthSessionRow.expires_at).where(IS_NAMED_SESSION)
 
 
 @dataclass(frozen=True)
@@ -39,16 +44,22 @@ def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
     return SessionClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
-def verify_auth_session(session: Session, claims: SessionClaims) -> None:
+def verify_auth_session(connection: Connection, claims: SessionClaims) -> None:
     """Raise unless the session is active, and extend its expiry."""
     now = datetime.now(UTC)
-    auth_session = session.get(AuthSessionRow, (claims.user_id, claims.session_id))
-    if auth_session is None or auth_session.expires_at <= now:
-        if session.get(DeletedUserRow, claims.user_id):
+    parameters = {"owner_id": claims.user_id, "session_id": claims.session_id}
+    expires_at = connection.scalar(SELECT_EXPIRY, parameters)
+    if expires_at is None or expires_at <= now:
+        if connection.scalar(select(DeletedUserRow.id).filter_by(id=claims.user_id)):
             raise AccountDeletedError("The account was deleted.")
         raise UnauthorizedError("The session has expired or was revoked.")
-    if auth_session.expires_at < now + SESSION_LIFETIME - SESSION_EXTENSION_INTERVAL:
-        auth_session.expires_at = now + SESSION_LIFETIME
+    if expires_at < now + SESSION_LIFETIME - SESSION_EXTENSION_INTERVAL:
+        connection.execute(
+            update(AuthSessionRow)
+            .where(IS_NAMED_SESSION)
+            .values(expires_at=now + SESSION_LIFETIME),
+            parameters,
+        )
 
 
 def revoke_auth_session(session: Session, claims: SessionClaims) -> None:

@@ -15,10 +15,15 @@ BearerCredentials = Annotated[
 ]
 
 
+def verify_claims(state: AppState, claims: SessionClaims) -> None:
+    # Every request runs this, so it uses a plain connection, which is cheaper than a session.
+    with state.engine.begin() as connection:
+        verify_auth_session(connection, claims)
+
+
 def authenticate_token(state: AppState, token: str) -> SessionClaims:
     claims = decode_session_token(token, state.settings.secret_key)
-    with state.session_factory.begin() as session:
-        verify_auth_session(session, claims)
+    verify_claims(state, claims)
     # Counted after verification, so that a revoked token cannot use up the account's limit.
     state.rate_limiter.count_request(f"user:{claims.user_id}", state.settings.requests_per_minute)
     return claims

@@ -1,13 +1,20 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from earword.accounts.identity import Identity
 from earword.accounts.models import UserRow
 from earword.errors import AccountDeletedError
+
+SELECT_USER_FOR_UPDATE = (
+    select(UserRow)
+    .where(UserRow.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def require_user(user: UserRow | None) -> UserRow:
@@ -26,9 +33,7 @@ def try_lock_user(session: Session, user_id: UUID) -> UserRow | None:
     Every transaction that writes a user's data takes this lock before it reads that data, so
     revisions commit in order and quota checks cannot interleave.
     """
-    return session.get(
-        UserRow, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return session.scalar(SELECT_USER_FOR_UPDATE, {"user_id": user_id})
 
 
 def lock_user(session: Session, user_id: UUID) -> UserRow:

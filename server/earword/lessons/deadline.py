@@ -1,9 +1,9 @@
 """The API enforces the deadline whenever it reads lessons, so it holds with no worker alive."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, literal, select
+from sqlalchemy import and_, bindparam, func, literal_column, select
 from sqlalchemy.orm import Session
 
 from earword.accounts.users import lock_user
@@ -11,16 +11,17 @@ from earword.lessons.models import LessonRow
 
 GENERATION_DEADLINE = timedelta(minutes=5)
 
-SELECT_OVERDUE_LESSONS = select(LessonRow).where(
+IS_OVERDUE = and_(
     LessonRow.user_id == bindparam("user_id"),
     # Inlined, so that a prepared statement can use the partial index.
-    LessonRow.status == literal("generating", literal_execute=True),
-    LessonRow.generation_started_at <= bindparam("cutoff"),
+    LessonRow.status == literal_column("'generating'"),
+    LessonRow.generation_started_at <= func.statement_timestamp() - GENERATION_DEADLINE,
 )
+SELECT_OVERDUE_LESSONS = select(LessonRow).where(IS_OVERDUE)
 
 
 def fail_overdue_lessons(session: Session, user_id: UUID) -> None:
-    parameters = {"user_id": user_id, "cutoff": datetime.now(UTC) - GENERATION_DEADLINE}
+    parameters = {"user_id": user_id}
     if session.scalar(SELECT_OVERDUE_LESSONS, parameters) is None:
         return
     user = lock_user(session, user_id)

@@ -2,12 +2,12 @@ from collections.abc import Collection
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session, undefer
 
 from earword.accounts.models import UserRow
 from earword.audio_storage.deletions import schedule_audio_deletion
-from earword.database import is_any_of
+from earword.database import is_in_ids
 from earword.errors import NotFoundError
 from earword.lessons.errors import TooFewWordsError
 from earword.lessons.leases import mark_lesson_queued
@@ -19,6 +19,14 @@ from earword.lessons.script.title import build_lesson_title
 from earword.lessons.snapshots import load_required_snapshots, load_usable_snapshots
 from earword.words.models import WordRow
 
+SELECT_LESSONS = select(LessonRow).where(
+    LessonRow.user_id == bindparam("user_id"), is_in_ids(LessonRow.id)
+)
+SELECT_FULL_LESSON = SELECT_LESSONS.options(undefer(LessonRow.transcript))
+SELECT_LIVE_WORD_IDS = select(WordRow.id).where(
+    WordRow.user_id == bindparam("user_id"), is_in_ids(WordRow.id), ~WordRow.is_deleted
+)
+
 
 def load_lessons(
     session: Session, user_id: UUID, lesson_ids: Collection[UUID]
@@ -26,16 +34,14 @@ def load_lessons(
     """Return the user's lessons, tombstones included."""
     if not lesson_ids:
         return {}
-    statement = select(LessonRow).where(
-        LessonRow.user_id == user_id, is_any_of(LessonRow.id, lesson_ids)
-    )
-    return {lesson.id: lesson for lesson in session.scalars(statement)}
+    lessons = session.scalars(SELECT_LESSONS, {"user_id": user_id, "ids": list(lesson_ids)})
+    return {lesson.id: lesson for lesson in lessons}
 
 
 def load_lesson(
     session: Session, user_id: UUID, lesson_id: UUID, *, include_deleted: bool = False
 ) -> LessonRow:
-    lesson = session.get(LessonRow, (user_id, lesson_id))
+    lesson = session.scalar(SELECT_FULL_LESSON, {"user_id": user_id, "ids": [lesson_id]})
     if lesson is None or (lesson.is_deleted and not include_deleted):
         raise NotFoundError(f"Lesson {lesson_id} does not exist.")
     return lesson
@@ -95,15 +101,8 @@ def mark_lesson_deleted(session: Session, user: UserRow, lesson: LessonRow) -> N
 
 
 def build_lesson_detail(session: Session, lesson: LessonRow, audio_url: str | None) -> LessonDetail:
-    live_word_ids = set(
-        session.scalars(
-            select(WordRow.id).where(
-                WordRow.user_id == lesson.user_id,
-                is_any_of(WordRow.id, lesson.word_ids),
-                ~WordRow.is_deleted,
-            )
-        )
-    )
+    parameters = {"user_id": lesson.user_id, "ids": lesson.word_ids}
+    live_word_ids = set(session.scalars(SELECT_LIVE_WORD_IDS, parameters))
     record = LessonRecord.from_row(lesson)
     record.word_ids = [word_id for word_id in record.word_ids if word_id in live_word_ids]
     return LessonDetail(**dict(record), transcript=lesson.transcript, audio_url=audio_url)

@@ -8,9 +8,8 @@ from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from earword.accounts.auth_sessions import SessionClaims, verify_auth_session
-from earword.accounts.dependencies import authenticate_token
-from earword.database import SessionFactory
+from earword.accounts.auth_sessions import SessionClaims
+from earword.accounts.dependencies import authenticate_token, verify_claims
 from earword.dependencies import AppState, State
 from earword.errors import AccountDeletedError, ApiError
 from earword.sync.schemas import LiveAuthentication
@@ -60,7 +59,7 @@ async def relay_changes(websocket: WebSocket, state: AppState, claims: SessionCl
                 await change_event.wait()
                 change_event.clear()
                 if not disconnect_task.done():
-                    await run_in_threadpool(verify_session_is_active, state.session_factory, claims)
+                    await run_in_threadpool(verify_claims, state, claims)
         finally:
             disconnect_task.cancel()
 
@@ -68,8 +67,3 @@ async def relay_changes(websocket: WebSocket, state: AppState, claims: SessionCl
 async def wait_for_disconnect(websocket: WebSocket) -> None:
     while (await websocket.receive())["type"] != "websocket.disconnect":
         pass
-
-
-def verify_session_is_active(session_factory: SessionFactory, claims: SessionClaims) -> None:
-    with session_factory.begin() as session:
-        verify_auth_session(session, claims)

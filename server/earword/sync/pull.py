@@ -1,13 +1,24 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ColumnElement, ScalarSelect, bindparam, func, select, update
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    ScalarSelect,
+    bindparam,
+    exists,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import UserRow
 from earword.errors import AccountDeletedError
+from earword.lessons.deadline import IS_OVERDUE, fail_overdue_lessons
 from earword.lessons.models import LessonRow
 from earword.lessons.schemas import LessonRecord
 from earword.sync.models import SyncEpochRow
+from earword.sync.record_json import select_record_json
 from earword.sync.schemas import PullResponse
 from earword.words.models import ReviewEventRow, WordRow
 from earword.words.schemas import ReviewEventRecord, WordRecord
@@ -34,7 +45,7 @@ def select_full_page_end(table: SyncedTable, page_size: int) -> ScalarSelect[int
     return statement.offset(page_size - 1).limit(1).scalar_subquery()
 
 
-# Built once, because most requests are pulls that find nothing and run only this statement.
+# Most requests are pulls that find nothing and run only this statement.
 SELECT_PAGE_HEADER = select(
     select(SyncEpochRow.epoch).scalar_subquery().label("epoch"),
     UserRow.settings,
@@ -46,25 +57,27 @@ SELECT_PAGE_HEADER = select(
         select_full_page_end(ReviewEventRow, REVIEW_EVENT_PAGE_SIZE),
         select_full_page_end(LessonRow, LESSON_PAGE_SIZE),
     ).label("end_revision"),
+    exists().where(IS_OVERDUE).label("has_overdue_lesson"),
 ).where(UserRow.id == bindparam("user_id"))
-SELECT_WORDS = select(WordRow.__table__).where(is_in_page(WordRow)).order_by(WordRow.revision)
-SELECT_REVIEW_EVENTS = (
-    select(ReviewEventRow.__table__)
-    .where(is_in_page(ReviewEventRow))
-    .order_by(ReviewEventRow.revision)
+SELECT_WORDS_AND_EVENTS = select(
+    select_record_json(WordRecord, WordRow.__table__, is_in_page(WordRow)),
+    select_record_json(ReviewEventRecord, ReviewEventRow.__table__, is_in_page(ReviewEventRow)),
 )
 SELECT_LESSONS = select(LessonRow).where(is_in_page(LessonRow)).order_by(LessonRow.revision)
 
 
-def load_changes(session: Session, user_id: UUID, since_revision: int) -> PullResponse:
-    """Return the next page of rows whose revision is above since_revision.
+def load_page_json(session: Session, user_id: UUID, since_revision: int) -> str:
+    """Return, as PullResponse JSON, the next page of rows written after since_revision.
 
     It needs no snapshot: a row written meanwhile moves above end_revision, into a later pull.
     """
     parameters = {"user_id": user_id, "since_revision": since_revision}
-    header = session.execute(SELECT_PAGE_HEADER, parameters).one_or_none()
+    header = session.connection().execute(SELECT_PAGE_HEADER, parameters).one_or_none()
     if header is None:
         raise AccountDeletedError("The account was deleted.")
+    if header.has_overdue_lesson:
+        fail_overdue_lessons(session, user_id)
+        header = session.connection().execute(SELECT_PAGE_HEADER, parameters).one()
     page = PullResponse(
         epoch=str(header.epoch),
         words=[],
@@ -75,14 +88,15 @@ def load_changes(session: Session, user_id: UUID, since_revision: int) -> PullRe
         latest_revision=header.latest_revision,
         has_more=header.end_revision < header.latest_revision,
     )
-    if header.end_revision > since_revision:
-        parameters["end_revision"] = header.end_revision
-        page.words = WordRecord.from_rows(session.execute(SELECT_WORDS, parameters))
-        page.review_events = ReviewEventRecord.from_rows(
-            session.execute(SELECT_REVIEW_EVENTS, parameters)
-        )
-        page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
-    return page
+    if header.end_revision <= since_revision:
+        return page.model_dump_json()
+    parameters["end_revision"] = header.end_revision
+    page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
+    words_json, events_json = (
+        session.connection().execute(SELECT_WORDS_AND_EVENTS, parameters).one()
+    )
+    other_members = page.model_dump_json(exclude={"words", "review_events"})[1:-1]
+    return f'{{"words":{words_json},"reviewEvents":{events_json},{other_members}}}'
 
 
 def rotate_epoch(session: Session) -> UUID:

@@ -4,13 +4,12 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import UserRow
 from earword.accounts.user_settings import SettingsRecord
-from earword.database import is_any_of
+from earword.database import insert_missing_rows, is_in_ids
 from earword.lessons.schemas import LessonRecord
 from earword.lessons.service import load_lessons
 from earword.sync.batch import OperationBatch, OperationRejectedError
@@ -30,6 +29,10 @@ from earword.words.service import load_words, mark_word_changed
 
 PROCESSED_OPERATION_RETENTION = timedelta(days=180)
 
+SELECT_OUTCOMES = select(ProcessedOperationRow.id, ProcessedOperationRow.error_code).where(
+    ProcessedOperationRow.user_id == bindparam("user_id"), is_in_ids(ProcessedOperationRow.id)
+)
+
 ReceivedOperation = Operation | MalformedOperation
 
 
@@ -37,11 +40,13 @@ def process_operations(
     session: Session, user: UserRow, operations: Sequence[ReceivedOperation]
 ) -> list[OperationResult]:
     """Apply the operations in order for the locked user; return one result for each."""
+    word_ids = set(filter(None, map(get_word_id, operations)))
+    lesson_ids = set(filter(None, map(get_lesson_id, operations)))
     batch = OperationBatch(
         session,
         user,
-        words=load_words(session, user.id, set(filter(None, map(get_word_id, operations)))),
-        lessons=load_lessons(session, user.id, set(filter(None, map(get_lesson_id, operations)))),
+        words=load_words(session, user.id, word_ids, defer_entry=True),
+        lessons=load_lessons(session, user.id, lesson_ids),
     )
     stored_error_codes = load_error_codes(session, user.id, operations)
     error_codes = dict(stored_error_codes)
@@ -54,13 +59,13 @@ def process_operations(
             if error_codes[operation.operation_id] is None:
                 advance_row_revision(batch, operation)
     insert_review_events(session, user, batch.review_events)
+    now = datetime.now(UTC)
     new_outcomes = [
-        {"user_id": user.id, "id": operation_id, "error_code": error_code}
+        {"user_id": user.id, "id": operation_id, "error_code": error_code, "processed_at": now}
         for operation_id, error_code in error_codes.items()
         if operation_id not in stored_error_codes
     ]
-    if new_outcomes:
-        session.execute(insert(ProcessedOperationRow), new_outcomes)
+    insert_missing_rows(session, ProcessedOperationRow, new_outcomes)
     return [build_result(batch, operation, error_codes) for operation in operations]
 
 
@@ -80,12 +85,8 @@ def load_error_codes(
     session: Session, user_id: UUID, operations: Sequence[ReceivedOperation]
 ) -> dict[UUID, str | None]:
     """Map the id of each operation processed earlier to its error code, or None if applied."""
-    rows = session.execute(
-        select(ProcessedOperationRow.id, ProcessedOperationRow.error_code).where(
-            ProcessedOperationRow.user_id == user_id,
-            is_any_of(ProcessedOperationRow.id, (item.operation_id for item in operations)),
-        )
-    )
+    parameters = {"user_id": user_id, "ids": [operation.operation_id for operation in operations]}
+    rows = session.connection().execute(SELECT_OUTCOMES, parameters)
     return {row.id: row.error_code for row in rows}
 
 
@@ -113,11 +114,10 @@ def advance_row_revision(batch: OperationBatch, operation: Operation) -> None:
 
 def insert_review_events(session: Session, user: UserRow, events: list[ReviewEventRecord]) -> None:
     rows = [
-        {**dict(event), "user_id": user.id, "revision": user.allocate_revision()}
+        {**vars(event), "user_id": user.id, "revision": user.allocate_revision()}
         for event in events
     ]
-    if rows:
-        session.execute(insert(ReviewEventRow).on_conflict_do_nothing(), rows)
+    insert_missing_rows(session, ReviewEventRow, rows)
 
 
 def build_result(

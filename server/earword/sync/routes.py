@@ -1,14 +1,13 @@
 from typing import Annotated
 
-from fastapi import APIRouter, BackgroundTasks, Query
+from fastapi import APIRouter, BackgroundTasks, Query, Response
 
 from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentUserId
 from earword.accounts.users import lock_user
 from earword.audio_storage.deletions import delete_due_audio
 from earword.dependencies import Adapters, Database
 from earword.errors import describe_errors
-from earword.lessons.deadline import fail_overdue_lessons
-from earword.sync.pull import load_changes
+from earword.sync.pull import load_page_json
 from earword.sync.push import process_operations
 from earword.sync.schemas import PullResponse, PushRequest, PushResponse
 
@@ -33,13 +32,13 @@ def push_operations(
     return PushResponse(results=results)
 
 
-@router.get("/pull")
+@router.get("/pull", response_model=PullResponse)
 def pull_changes(
     since_revision: Annotated[int, Query(alias="sinceRevision", ge=0, le=MAX_REVISION)],
     user_id: CurrentUserId,
     database: Database,
-) -> PullResponse:
+) -> Response:
     """Return the next page of rows written after sinceRevision."""
     with database.begin() as session:
-        fail_overdue_lessons(session, user_id)
-        return load_changes(session, user_id, since_revision)
+        page_json = load_page_json(session, user_id, since_revision)
+    return Response(page_json, media_type="application/json")

@@ -2,22 +2,28 @@ from collections.abc import Collection
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import Session, defer
 
 from earword.accounts.models import UserRow
-from earword.database import is_any_of
+from earword.database import is_in_ids
 from earword.dictionary.lookup import Dictionary
 from earword.words.models import WordRow
 from earword.words.word_text import normalize_word_text
 
+SELECT_WORDS = select(WordRow).where(WordRow.user_id == bindparam("user_id"), is_in_ids(WordRow.id))
+SELECT_WORDS_WITHOUT_ENTRY = SELECT_WORDS.options(defer(WordRow.entry))
 
-def load_words(session: Session, user_id: UUID, word_ids: Collection[UUID]) -> dict[UUID, WordRow]:
+
+def load_words(
+    session: Session, user_id: UUID, word_ids: Collection[UUID], *, defer_entry: bool = False
+) -> dict[UUID, WordRow]:
     """Return the user's words, tombstones included, in the order of word_ids."""
     if not word_ids:
         return {}
-    statement = select(WordRow).where(WordRow.user_id == user_id, is_any_of(WordRow.id, word_ids))
-    words = {word.id: word for word in session.scalars(statement)}
+    statement = SELECT_WORDS_WITHOUT_ENTRY if defer_entry else SELECT_WORDS
+    rows = session.scalars(statement, {"user_id": user_id, "ids": list(word_ids)})
+    words = {word.id: word for word in rows}
     return {word_id: words[word_id] for word_id in word_ids if word_id in words}
 
 
