@@ -8,6 +8,7 @@ import { createHttpTransport } from "@/platform/expo/httpTransport";
 
 import { FakeBilling } from "./billing/fakeBilling";
 import { showTestStoreDialog, TestStoreDialog } from "./billing/TestStoreDialog";
+import { seedDemoLearner } from "./demo/seedDemoLearner";
 import { TestLoginDialog } from "./test-login/TestLoginDialog";
 import { testLoginProvider } from "./test-login/testLoginProvider";
 
@@ -27,11 +28,18 @@ function createDevHttpTransport(): Adapters["http"] {
 
 // In the browser, Skia must be loaded before any module that imports it.
 const LoadedApp = lazy(async () => {
+  const http = createDevHttpTransport();
   const adapters: Adapters = {
     ...(await loadDeviceAdapters()),
     billing: new FakeBilling(showTestStoreDialog),
-    http: createDevHttpTransport(),
-    identityProvider: testLoginProvider,
+    http,
+    identityProvider: {
+      async authorize() {
+        const request = await testLoginProvider.authorize();
+        if (request?.code.startsWith("demo")) await seedDemoLearner(http, request);
+        return request;
+      },
+    },
   };
   const { App } = await import("@/App");
   return { default: () => <App adapters={adapters} /> };

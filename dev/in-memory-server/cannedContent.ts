@@ -6,6 +6,7 @@ import type { Entry, LessonLine, WordRecord } from "@/api/types";
 
 /** Words that the canned dictionary does not know, with their spelling suggestions. */
 const MISSPELLINGS = new Map([["resiliant", ["resilient"]]]);
+const HEADWORDS_BY_INFLECTION = new Map([["thriving", "thrive"]]);
 
 export const SAMPLE_AUDIO = new Uint8Array(readFileSync(path.join(__dirname, "sample.m4a")));
 
@@ -37,8 +38,9 @@ export function buildCannedEnrichment(text: string): Partial<WordRecord> {
     phonemes: null,
     ipa: "ˈsæmpəl",
   }));
+  const headword = HEADWORDS_BY_INFLECTION.get(text) ?? text;
   return {
     enrichStatus: "ready",
-    entry: { headword: text, source: "dictionary", senses, forms: [text] },
+    entry: { headword, source: "dictionary", senses, forms: [text] },
   };
 }

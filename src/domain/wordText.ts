@@ -1,3 +1,5 @@
+import { v5 as createUuidV5 } from "uuid";
+
 export const MAX_WORD_LENGTH = 40;
 export const MAX_WORD_TOKEN_COUNT = 4;
 export const MAX_WORDS_PER_ENTRY = 50;
@@ -21,6 +23,11 @@ export function cleanWordText(text: string): string {
 
 export function normalizeWordText(text: string): string {
   return cleanWordText(text).toLowerCase();
+}
+
+/** The same text has the same id on every device, so concurrent additions merge. */
+export function createWordId(userId: string, text: string): string {
+  return createUuidV5(normalizeWordText(text), userId);
 }
 
 export function findWordViolation(text: string): WordViolation | null {

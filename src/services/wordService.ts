@@ -1,11 +1,9 @@
-import { v5 as createUuidV5 } from "uuid";
-
 import type { SyncOperation, WordFields, WordRecord } from "@/api/types";
 import { toLocalDate } from "@/domain/localDate";
 import {
   cleanWordText,
+  createWordId,
   findWordViolation,
-  normalizeWordText,
   type RejectedWord,
 } from "@/domain/wordText";
 import type { SqlExecutor } from "@/platform/adapters";
@@ -38,9 +36,8 @@ export class WordService {
     private readonly reviews: ReviewService,
   ) {}
 
-  /** The same text has the same id on every device, so concurrent additions merge. */
   getWordId(text: string): string {
-    return createUuidV5(normalizeWordText(text), this.context.userId);
+    return createWordId(this.context.userId, text);
   }
 
   addWords(drafts: WordDraft[]): Promise<AddWordsResult> {

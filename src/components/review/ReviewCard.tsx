@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { StageChip } from "@/components/ui/StageChip";
 import { Text } from "@/components/ui/Text";
 import { ExampleText } from "@/components/word-detail/ExampleText";
+import { PronunciationButton } from "@/components/word-detail/PronunciationButton";
 import { formatSentence } from "@/domain/formatting";
 import type { Word } from "@/domain/word";
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from "@/theme/tokens";
@@ -35,6 +36,7 @@ export function ReviewCard({ word, isRevealed, onReveal }: ReviewCardProps): Rea
         </Headword>
         <Row gap="xs">
           {word.partOfSpeech && <Text color="textMuted">{word.partOfSpeech}</Text>}
+          <PronunciationButton word={word} />
         </Row>
       </View>
       <View style={styles.divider} />

@@ -18,6 +18,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { EnrichmentCard } from "./EnrichmentCard";
 import { MissingWordScreen } from "./MissingWordScreen";
 import { OtherSensesCard } from "./OtherSensesCard";
+import { PronunciationButton } from "./PronunciationButton";
 import { ScheduleCard } from "./ScheduleCard";
 import { UsageCards } from "./UsageCards";
 import { useReplaceSpelling } from "./useReplaceSpelling";
@@ -50,6 +51,7 @@ function WordDetail({ word }: { word: Word }): ReactElement {
           <Headword reservedWidth={HEADWORD_RESERVED_WIDTH}>{word.headword}</Headword>
           {grammar !== "" && <Text color="textMuted">{grammar}</Text>}
         </Fill>
+        <PronunciationButton word={word} isProminent />
       </Row>
       {normalizeWordText(word.headword) !== word.normalized && (
         <Banner
