@@ -1,0 +1,70 @@
+import { buildTable } from "./columns";
+import { parseRows } from "./delimitedRows";
+import { getLabelRole } from "./labels";
+import { getMatchRatio } from "./sampling";
+import type { SkippedRow, SourceLine, TableRow, WordFile } from "./types";
+
+const ANKI_DIRECTIVE = /^#(separator|html|columns|tags|deck|notetype|\w+ column|if matches):(.*)$/;
+const ANKI_DELIMITERS: Record<string, string> = {
+  colon: ":",
+  comma: ",",
+  pipe: "|",
+  semicolon: ";",
+  space: " ",
+  tab: "\t",
+};
+
+/** Returns null unless the file starts with Anki's "#key:value" directives. */
+export function readAnkiExport(lines: SourceLine[]): WordFile | null {
+  const directives = new Map<string, string>();
+  let directiveCount = 0;
+  for (const line of lines) {
+    const [, key, value = ""] = ANKI_DIRECTIVE.exec(line.text) ?? [];
+    if (!key) break;
+    directives.set(key, value);
+    directiveCount++;
+  }
+  if (directiveCount === 0) return null;
+
+  const separator = directives.get("separator") ?? "tab";
+  const delimiter = ANKI_DELIMITERS[separator.trim().toLowerCase()] ?? (separator[0] || "\t");
+  const metadataIndexes = [...directives]
+    .filter(([key]) => key.endsWith(" column"))
+    .map(([, columnNumber]) => Number.parseInt(columnNumber, 10) - 1);
+  const selectFields = (cells: string[]): string[] =>
+    cells.filter((_cell, index) => !metadataIndexes.includes(index));
+  const rows = parseRows(lines.slice(directiveCount), delimiter).map((row) => ({
+    ...row,
+    cells: selectFields(row.cells),
+  }));
+  const header = selectFields(directives.get("columns")?.split(delimiter) ?? []);
+  return { tables: [buildTable(header, rows)], skippedRows: [] };
+}
+
+/** Google Translate's rows are: source language, target language, source text, translation. */
+export function readTranslateExport(rows: TableRow[]): WordFile | null {
+  const isTranslation = ({ cells }: TableRow): boolean =>
+    cells.length === 4 && findEnglishIndex(cells) >= 0 && !cells.slice(0, 2).some(hasDigit);
+  if (getMatchRatio(rows, isTranslation) <= 0.5) return null;
+
+  const skippedRows: SkippedRow[] = [];
+  const translationRows: TableRow[] = [];
+  for (const { lineNumber, cells } of rows) {
+    const englishIndex = findEnglishIndex(cells);
+    const texts = cells.slice(2);
+    if (englishIndex < 0 || cells.length < 4) {
+      skippedRows.push({ lineNumber, text: cells.join(", "), reason: "not_english" });
+    } else {
+      translationRows.push({ lineNumber, cells: englishIndex === 0 ? texts : texts.reverse() });
+    }
+  }
+  return { tables: [buildTable(["English", "Translation"], translationRows)], skippedRows };
+}
+
+function findEnglishIndex(cells: string[]): number {
+  return cells.slice(0, 2).findIndex((cell) => getLabelRole(cell) === "english");
+}
+
+function hasDigit(text: string): boolean {
+  return /\d/.test(text);
+}

@@ -1,0 +1,85 @@
+import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
+import { getLabelRole, isWordRole } from "./labels";
+import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
+import type { Table, TableRow } from "./types";
+
+const MAX_COLUMN_COUNT = 30;
+/** An earlier column is preferred unless it scores below this fraction of the best score. */
+const EARLIER_COLUMN_RATIO = 0.65;
+/** Added to the row count, so that two or three unusual words cannot mark a column as foreign. */
+const FOREIGN_RATIO_SMOOTHING = 3;
+
+/** Spellings that are common in other Latin-script languages and rare in English. */
+const FOREIGN_SPELLING =
+  /[^ -~]|(?:[aiou]|[ai]r|[^e]en|ung|[hk]eit|eu[rx]|m[ae]k|dad|ny)$|sz|cz|rz|sch|ij|aa|uu|^(?:der|die|das|el|la|le|les|il|une?) /i;
+
+type TableContent = Pick<Table, "header" | "rows">;
+
+export function buildTable(header: string[], rows: TableRow[]): Table {
+  return { header, rows, wordColumnIndex: findWordColumnIndex({ header, rows }) };
+}
+
+export function getColumnIndexes({ header, rows }: TableContent): number[] {
+  const cellCounts = rows.slice(0, SAMPLE_SIZE).map((row) => row.cells.length);
+  const length = Math.min(Math.max(header.length, ...cellCounts), MAX_COLUMN_COUNT);
+  return Array.from({ length }, (_, index) => index);
+}
+
+/** Returns the non-empty cells at the top of a column. */
+export function sampleColumn({ rows }: TableContent, columnIndex: number): string[] {
+  return rows
+    .slice(0, SAMPLE_SIZE)
+    .map((row) => row.cells[columnIndex]?.trim() ?? "")
+    .filter((cell) => cell !== "");
+}
+
+/** Prefers a column labelled as a meaning, then the first column of text after the words. */
+export function findNoteColumnIndex(table: Table, wordColumnIndex: number): number | null {
+  const indexes = getColumnIndexes(table);
+  const candidates = [...indexes.slice(wordColumnIndex + 1), ...indexes.slice(0, wordColumnIndex)];
+  const getRole = (index: number): unknown => getLabelRole(table.header[index] ?? "");
+  return (
+    candidates.find((index) => getRole(index) === "meaning") ??
+    candidates.find((index) => getRole(index) !== "metadata" && isTextColumn(table, index)) ??
+    null
+  );
+}
+
+function findWordColumnIndex(table: TableContent): number {
+  const roles = table.header.map(getLabelRole);
+  const labelledIndex = [roles.indexOf("english"), roles.findIndex(isWordRole)].find(
+    (index) => index >= 0 && getMatchRatio(sampleColumn(table, index), hasOnlyForeignScript) < 0.5,
+  );
+  if (labelledIndex !== undefined) return labelledIndex;
+
+  const scores = getColumnIndexes(table).map((index) =>
+    roles[index] === "metadata" ? 0 : scoreWordColumn(sampleColumn(table, index)),
+  );
+  const minScore = Math.max(0, ...scores) * EARLIER_COLUMN_RATIO;
+  return Math.max(
+    0,
+    scores.findIndex((score) => score >= minScore),
+  );
+}
+
+/** Counts distinct valid words, so that categories and parts of speech score low. */
+function scoreWordColumn(cells: string[]): number {
+  const words = [...new Set(cells.map((cell) => splitEntry(cell).word))].filter(
+    (word) => word.length > 1 && isWord(word) && !isGrammarLabel(word),
+  );
+  const foreignCount = words.filter((word) => FOREIGN_SPELLING.test(word)).length;
+  const longPhraseRatio = getMatchRatio(words, (word) => word.split(" ").length > 2);
+  const foreignRatio = foreignCount / (words.length + FOREIGN_RATIO_SMOOTHING);
+  return words.length * (1 - foreignRatio) * (1 - longPhraseRatio / 2);
+}
+
+function hasOnlyForeignScript(cell: string): boolean {
+  return hasNonLatinLetter(splitEntry(cell).word);
+}
+
+function isTextColumn(table: Table, columnIndex: number): boolean {
+  const cells = sampleColumn(table, columnIndex);
+  const isText = (cell: string): boolean =>
+    /[\p{L}\ufffd]/u.test(cell) && !isGrammarLabel(cell) && !/^[/[].*[/\]]$|^http/.test(cell);
+  return getMatchRatio(cells, isText) >= 0.5 && new Set(cells).size >= cells.length / 2;
+}

@@ -1,0 +1,34 @@
+import { buildTable } from "./columns";
+import { isGrammarLabel, isWord, splitEntry } from "./entryText";
+import { findHeaderIndex, getFilledCells } from "./headerRow";
+import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
+import type { TableRow, WordFile } from "./types";
+
+const MIN_WORD_CELL_RATIO = 0.7;
+const MIN_ITEMS_PER_LINE = 3;
+
+/** Returns null unless every cell is an entry, as in "resilient, candid, leverage". */
+export function readCommaList(rows: TableRow[]): WordFile | null {
+  if (!isCommaList(rows.slice(0, SAMPLE_SIZE))) return null;
+  const itemRows = rows.flatMap((row) =>
+    getFilledCells(row).map((cell) => ({ lineNumber: row.lineNumber, cells: [cell] })),
+  );
+  return { tables: [buildTable([], itemRows)], skippedRows: [] };
+}
+
+function isCommaList(rows: TableRow[]): boolean {
+  const cells = rows.flatMap(getFilledCells);
+  const isWordCell = (cell: string): boolean => isWord(splitEntry(cell).word);
+  if (getMatchRatio(cells, isWordCell) < MIN_WORD_CELL_RATIO) return false;
+  if (getMatchRatio(cells, isGrammarLabel) > 0.1 || findHeaderIndex(rows) >= 0) return false;
+
+  // Spreadsheets write no space after the delimiter, and the same number of cells in each row.
+  const isTyped = rows.every((row) => row.cells.slice(1).every((cell) => /^(?: |$)/.test(cell)));
+  const isSingleToken = (cell: string): boolean => !cell.includes(" ");
+  if (rows.length === 1) return cells.length >= MIN_ITEMS_PER_LINE || cells.every(isSingleToken);
+  return (
+    isTyped &&
+    cells.length / rows.length > MIN_ITEMS_PER_LINE - 0.6 &&
+    getMatchRatio(cells, isSingleToken) >= MIN_WORD_CELL_RATIO
+  );
+}

@@ -1,0 +1,74 @@
+import { buildTable } from "./columns";
+import { getLabelRole, isTitle, isWordRole } from "./labels";
+import { getMatchRatio } from "./sampling";
+import type { SkippedRow, TableRow, WordFile } from "./types";
+
+const MAX_HEADER_ROW_INDEX = 12;
+const MIN_ROW_COUNT_FOR_CASE_RULE = 3;
+
+/** Returns the index of the row that holds known column labels, or -1. */
+export function findHeaderIndex(rows: TableRow[]): number {
+  const topRows = rows.slice(0, MAX_HEADER_ROW_INDEX).map(getFilledCells);
+  const labelledIndex = topRows.findIndex((cells, index) => {
+    const roles = cells.map(getLabelRole).filter((role) => role !== null);
+    const isBelowTitles = topRows.slice(0, index).every((title) => title.length < cells.length);
+    if (roles.length < 2) return false;
+    if (!isBelowTitles) return roles.some(isWordRole) && roles.includes("meaning");
+    return roles.some(isWordRole) || roles.length > cells.length / 2;
+  });
+  if (labelledIndex >= 0) return labelledIndex;
+
+  const firstWideIndex = topRows.findIndex((cells) => cells.length > 1);
+  const index = [firstWideIndex, 0].find((candidate) => hasWordLabel(topRows[candidate] ?? []));
+  return index ?? -1;
+}
+
+/** Separates the header and the title rows from the data. `rows` holds no blank row. */
+export function readRowsWithHeader(rows: TableRow[]): WordFile {
+  const headerIndex = findHeaderIndex(rows);
+  const header = rows[headerIndex]?.cells ?? [];
+  const headerKey = header.length > 1 ? header.join() : null;
+  const titleCount = headerIndex >= 0 ? headerIndex : countUnlabelledTitleRows(rows);
+  const skippedRows = rows.slice(0, titleCount).map(skipHeading);
+  const dataRows: TableRow[] = [];
+  for (const row of rows.slice(Math.max(headerIndex + 1, titleCount))) {
+    const cells = getFilledCells(row);
+    if (cells.length === 1 && isTitle(cells.join())) skippedRows.push(skipHeading(row));
+    else if (row.cells.join() !== headerKey) dataRows.push(row);
+  }
+  return { tables: [buildTable(header, dataRows)], skippedRows };
+}
+
+export function getFilledCells(row: TableRow): string[] {
+  return row.cells.map((cell) => cell.trim()).filter((cell) => cell !== "");
+}
+
+/** "term" may be a learner's word, but then the cell beside it reads like a definition. */
+function hasWordLabel(cells: string[]): boolean {
+  const isShort = (cell: string): boolean => cell.split(" ").length <= 3;
+  const isWordLabel = (cell: string): boolean =>
+    isWordRole(getLabelRole(cell)) && /^(?:words?$|[^a-z])/.test(cell);
+  return cells.some(isWordLabel) && cells.every(isShort);
+}
+
+/** Counts leading titles, and a header in an unknown language that differs from the data. */
+function countUnlabelledTitleRows(rows: TableRow[]): number {
+  const isWide = (row: TableRow): boolean => getFilledCells(row).length > 1;
+  const firstWideIndex = rows.slice(0, MAX_HEADER_ROW_INDEX).findIndex(isWide);
+  const firstWideRow = rows[firstWideIndex];
+  if (!firstWideRow) return 0;
+  if (differsFromData(firstWideRow, rows.slice(firstWideIndex + 1))) return firstWideIndex + 1;
+  const isAfterBlankRow = firstWideRow.lineNumber - (rows[firstWideIndex - 1]?.lineNumber ?? 0) > 1;
+  return isAfterBlankRow ? firstWideIndex : 0;
+}
+
+function differsFromData(row: TableRow, dataRows: TableRow[]): boolean {
+  if (dataRows.length < MIN_ROW_COUNT_FOR_CASE_RULE) return false;
+  const isCapitalized = (cell: string): boolean => /^\s*(?:\p{Lu}|$)/u.test(cell);
+  const startsInLowercase = ({ cells }: TableRow): boolean => /^\s*[\p{Ll}\d]/u.test(cells.join());
+  return row.cells.every(isCapitalized) && getMatchRatio(dataRows, startsInLowercase) >= 0.9;
+}
+
+function skipHeading(row: TableRow): SkippedRow {
+  return { lineNumber: row.lineNumber, text: getFilledCells(row).join(", "), reason: "heading" };
+}

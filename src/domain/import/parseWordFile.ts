@@ -1,0 +1,61 @@
+import { readAnkiExport, readTranslateExport } from "./appExports";
+import { type Block, readMarkdownTable, splitBlocks } from "./blocks";
+import { readCommaList } from "./commaList";
+import { assertImportable, decodeFile } from "./decoding";
+import { findDelimiter, joinOverflowCells, parseRows } from "./delimitedRows";
+import { readRowsWithHeader } from "./headerRow";
+import { readJson } from "./jsonReader";
+import { readList } from "./listReader";
+import { type SourceLine, type WordFile, WordFileError } from "./types";
+
+const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
+const EXCEL_DIRECTIVE = /^"?sep=([,;\t|])/;
+/** Quizlet's custom export puts all cards on one line: "term,definition;term,definition". */
+const SINGLE_LINE_CARDS = /^(?:[^;,\t\n]+[,\t][^;\n]+;){2}[^\n]*\s*$/;
+
+/** Throws a WordFileError when the file cannot be read or has no content. */
+export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
+  assertImportable(fileName, bytes.length);
+  const text = decodeFile(bytes);
+  if (text.trim() === "") throw new WordFileError("no_words");
+  const lines = text
+    .split(SINGLE_LINE_CARDS.test(text) ? ";" : LINE_BREAK)
+    .map((line, index) => ({ lineNumber: index + 1, text: line }));
+  return readLines(lines);
+}
+
+function readLines(lines: SourceLine[]): WordFile {
+  const blocks = splitBlocks(lines);
+  if (blocks.every((block) => block.type === "text") || isSpreadsheet(lines)) {
+    return readJson(lines.map((line) => line.text).join("\n")) ?? readText(lines);
+  }
+  const parts = blocks.map(readBlock);
+  return {
+    tables: parts.flatMap((part) => part.tables),
+    skippedRows: parts.flatMap((part) => part.skippedRows),
+  };
+}
+
+/** A quoted cell may hold lines that look like Markdown. */
+function isSpreadsheet(lines: SourceLine[]): boolean {
+  return /^"[^"]*"[,;\t]/.test(lines[0]?.text ?? "");
+}
+
+function readBlock({ type, lines }: Block): WordFile {
+  if (type === "table") return readMarkdownTable(lines);
+  return type === "code" ? readLines(lines) : readList(lines, true);
+}
+
+function readText(lines: SourceLine[]): WordFile {
+  const ankiExport = readAnkiExport(lines);
+  if (ankiExport) return ankiExport;
+  const declaredDelimiter = EXCEL_DIRECTIVE.exec(lines[0]?.text ?? "")?.[1];
+  const delimiter = declaredDelimiter ?? findDelimiter(lines);
+  if (!delimiter) return readList(lines, false);
+  const rows = parseRows(lines.slice(declaredDelimiter ? 1 : 0), delimiter);
+  return (
+    readTranslateExport(rows) ??
+    readCommaList(rows) ??
+    readRowsWithHeader(joinOverflowCells(rows, delimiter))
+  );
+}
