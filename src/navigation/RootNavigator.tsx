@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { CreateLessonScreen } from "@/components/create-lesson/CreateLessonScreen";
 import { EditWordScreen } from "@/components/edit-word/EditWordScreen";
 import { LicencesScreen } from "@/components/licences/LicencesScreen";
+import { PlayerScreen } from "@/components/player/PlayerScreen";
 import { ReviewScreen } from "@/components/review/ReviewScreen";
 import { SettingsScreen } from "@/components/settings/SettingsScreen";
 import { WordDetailScreen } from "@/components/word-detail/WordDetailScreen";
@@ -33,6 +34,7 @@ export function RootNavigator(): ReactElement {
           />
           <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
+          <Stack.Screen name="Player" component={PlayerScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Review" component={ReviewScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />

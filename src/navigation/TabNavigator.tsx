@@ -1,4 +1,5 @@
 import {
+  BottomTabBar,
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HomeScreen } from "@/components/home/HomeScreen";
 import { LessonsScreen } from "@/components/lessons/LessonsScreen";
+import { MiniPlayer } from "@/components/player/MiniPlayer";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { WordsScreen } from "@/components/words/WordsScreen";
 import { fontFamilies, spacing } from "@/theme/tokens";
@@ -31,6 +33,12 @@ export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenOptions={({ route }): BottomTabNavigationOptions => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,

@@ -17,7 +17,8 @@ export type RootParamList = {
   EditWord: { wordId: string };
   Import: undefined;
   Licences: undefined;
-  Player: { lessonId: string };
+  /** Starts or resumes the lesson, unless `keepsPlaybackState` is set. */
+  Player: { lessonId: string; keepsPlaybackState?: boolean };
   /** Without `wordIds`, the round takes the due words. */
   Review: { wordIds: string[] } | undefined;
   Settings: undefined;

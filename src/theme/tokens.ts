@@ -67,6 +67,7 @@ export const textVariants = {
   heading: { fontFamily: serif, fontSize: 24, lineHeight: 30 },
   word: { fontFamily: serif, fontSize: 19, lineHeight: 25 },
   lead: { fontFamily: regular, fontSize: 19, lineHeight: 28 },
+  transcript: { fontFamily: semibold, fontSize: 19, lineHeight: 27 },
   section: { fontFamily: semibold, fontSize: 17, lineHeight: 24 },
   body: { fontFamily: regular, fontSize: 16, lineHeight: 23 },
   label: { fontFamily: semibold, fontSize: 16, lineHeight: 22 },

@@ -12,6 +12,7 @@ import { StageCountRow } from "@/components/ui/StageCountRow";
 import { useClockValue } from "@/hooks/useToday";
 import { sumStageCounts, useStageCounts } from "@/hooks/useWords";
 
+import { ContinueListeningCard } from "./ContinueListeningCard";
 import { DueWordsCard } from "./DueWordsCard";
 import { LatestLessons } from "./LatestLessons";
 import { QuickAddField } from "./QuickAddField";
@@ -36,6 +37,7 @@ export function HomeScreen(): ReactElement {
     <Screen isTab header={<TabHeader title={greeting} action={settingsButton} />}>
       <QuickAddField />
       <SyncBanner />
+      <ContinueListeningCard />
       {counts && !hasWords && (
         <Card>
           <EmptyState

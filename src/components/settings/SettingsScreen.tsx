@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 import { AccountSection } from "./AccountSection";
 import { DownloadsSection } from "./DownloadsSection";
 import { PlanSection } from "./PlanSection";
+import { PlaybackSection } from "./PlaybackSection";
 import { SettingsSection } from "./SettingsSection";
 
 export function SettingsScreen(): ReactElement {
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Settings" />}>
       <PlanSection />
+      <PlaybackSection />
       <DownloadsSection />
       <AccountSection />
       <SettingsSection title="About">

@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
+import { Text } from "@/components/ui/Text";
+import { usePlayback } from "@/hooks/usePlayback";
+import { useServices } from "@/hooks/useServices";
+import type { PlaybackProblem } from "@/services/playback/playbackState";
+import { radii, spacing } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/useTheme";
+
+import { CONTROL_FONT_SCALE_LIMIT } from "./playerLayout";
+
+export const PROBLEM_TITLES: Record<PlaybackProblem, string> = {
+  offline: "Needs connection",
+  stalled: "The connection is slow",
+  sessionExpired: "Sign in again on Home",
+  unplayable: "Couldn't play this lesson",
+};
+
+/** A playback problem, or else the summary of the lesson before an automatic start. */
+export function PlayerNotice(): ReactElement | null {
+  const navigation = useNavigation();
+  const { playback } = useServices();
+  const problem = usePlayback((state) => state.problem);
+  const finishedWordIds = usePlayback((state) => state.summary?.lesson.wordIds);
+
+  if (problem) {
+    return (
+      <Notice title={PROBLEM_TITLES[problem]} message="Your place is saved.">
+        <Button label="Retry" isCompact onPress={() => playback.controls.play()} />
+      </Notice>
+    );
+  }
+  if (!finishedWordIds?.length) return null;
+  return (
+    <Notice title="Last lesson finished">
+      <Button
+        label="Practise"
+        isCompact
+        onPress={() => {
+          playback.controls.pause();
+          playback.dismissSummary();
+          navigation.navigate("Review", { wordIds: finishedWordIds });
+        }}
+      />
+      <IconButton icon="close" label="Dismiss" onPress={() => playback.dismissSummary()} />
+    </Notice>
+  );
+}
+
+interface NoticeProps {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+function Notice({ title, message, children }: NoticeProps): ReactElement {
+  const styles = useStyles();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  return (
+    <View style={styles.notice}>
+      <View style={styles.text}>
+        <Text variant="captionStrong" maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}>
+          {title}
+        </Text>
+        {message && (
+          <Text
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
+          >
+            {message}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  notice: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+    marginHorizontal: spacing.md,
+    marginTop: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  text: { flex: 1, paddingLeft: spacing.sm },
+}));

@@ -1,0 +1,51 @@
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/Icon";
+import { Row } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { findRecallQuestion } from "@/domain/transcript";
+import { usePlayback } from "@/hooks/usePlayback";
+import { selectLineIndex } from "@/services/playback/playbackState";
+import type { CoverPalette } from "@/theme/coverPalettes";
+import { radii, spacing } from "@/theme/tokens";
+
+import { useIsCompact } from "./playerLayout";
+
+export function QuestionCard({ palette }: { palette: CoverPalette }): ReactElement | null {
+  const isCompact = useIsCompact();
+  const lines = usePlayback((state) => state.transcript.lines);
+  const question = findRecallQuestion(lines, usePlayback(selectLineIndex));
+  if (!question) return null;
+  const { answer } = question;
+  return (
+    <ScrollView tabIndex={0}>
+      <View style={[styles.card, { backgroundColor: palette.shade }]}>
+        <Text variant={isCompact ? "label" : "transcript"} color="onCover">
+          {question.lines.map((line) => line.text).join(" ")}
+        </Text>
+        <Row gap="sm">
+          <Icon name={answer ? "check-circle" : "timer-sand"} size={20} color="onCoverMuted" />
+          <Text
+            variant={answer ? "word" : "caption"}
+            color={answer ? "onCover" : "onCoverMuted"}
+            style={styles.answer}
+          >
+            {answer?.text ?? "The answer comes next"}
+          </Text>
+        </Row>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: spacing.md,
+    marginHorizontal: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.lg,
+    borderRadius: radii.card,
+  },
+  answer: { flex: 1 },
+});

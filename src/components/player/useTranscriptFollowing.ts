@@ -1,0 +1,74 @@
+import type { FlashListRef } from "@shopify/flash-list";
+import { type RefObject, useCallback, useEffect, useRef, useState } from "react";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { LessonLine } from "@/api/types";
+import { useServices } from "@/hooks/useServices";
+import { selectLineIndex } from "@/services/playback/playbackState";
+
+/** The current line's position in the viewport, from 0 at the top to 1 at the bottom. */
+const VIEW_POSITION = 0.3;
+/** Scroll events within this time after a programmatic scroll belong to it. */
+const SCROLL_ANIMATION_TIMEOUT_MS = 1200;
+const IDLE_TIMEOUT_MS = 12_000;
+
+interface TranscriptFollowing {
+  isFollowing: boolean;
+  startFollowing(): void;
+  stopFollowing(): void;
+  handleLoad(): void;
+  handleScroll(): void;
+}
+
+/** Keeps the current line in view, except from the learner's scroll until `IDLE_TIMEOUT_MS`. */
+export function useTranscriptFollowing(
+  listRef: RefObject<FlashListRef<LessonLine> | null>,
+): TranscriptFollowing {
+  const { store } = useServices().playback;
+  const isMotionReduced = useReducedMotion();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const programmaticScrollAtMs = useRef(Infinity);
+  const manualScrollAtMs = useRef(0);
+
+  const scrollToCurrentLine = useCallback(
+    (animated: boolean) => {
+      const index = selectLineIndex(store.getState());
+      programmaticScrollAtMs.current = Date.now();
+      void listRef.current?.scrollToIndex({ index, animated, viewPosition: VIEW_POSITION });
+    },
+    [listRef, store],
+  );
+
+  const startFollowing = useCallback(() => {
+    manualScrollAtMs.current = 0;
+    setIsFollowing(true);
+    scrollToCurrentLine(!isMotionReduced);
+  }, [isMotionReduced, scrollToCurrentLine]);
+
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        const hasLineChanged = selectLineIndex(state) !== selectLineIndex(previousState);
+        const isIdle = Date.now() - manualScrollAtMs.current >= IDLE_TIMEOUT_MS;
+        if (hasLineChanged && isIdle) startFollowing();
+      }),
+    [startFollowing, store],
+  );
+
+  function stopFollowing(): void {
+    manualScrollAtMs.current = Date.now();
+    setIsFollowing(false);
+  }
+
+  return {
+    isFollowing,
+    startFollowing,
+    stopFollowing,
+    handleLoad: () => scrollToCurrentLine(false),
+    // A screen reader, a keyboard and a mouse wheel scroll without a drag event.
+    handleScroll() {
+      const elapsedMs = Date.now() - programmaticScrollAtMs.current;
+      if (elapsedMs > SCROLL_ANIMATION_TIMEOUT_MS) stopFollowing();
+    },
+  };
+}
