@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { PlayerDownloadButton } from "@/components/lessons/PlayerDownloadButton";
 import { Row } from "@/components/ui/Row";
 import type { CoverPalette } from "@/theme/coverPalettes";
 import { spacing } from "@/theme/tokens";
@@ -15,9 +16,10 @@ interface PlayerOptionsProps {
 
 export function PlayerOptions({ lessonId, palette }: PlayerOptionsProps): ReactElement {
   return (
-    <Row isSpaced isWrapping gap="xs" style={styles.row}>
+    <Row isSpaced gap="xs" style={styles.row}>
       <SpeedButton palette={palette} />
       <SleepTimerButton palette={palette} />
+      <PlayerDownloadButton lessonId={lessonId} palette={palette} />
     </Row>
   );
 }
