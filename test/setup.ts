@@ -3,6 +3,7 @@ import "react-native-gesture-handler/jestSetup";
 import { closeSessions } from "./session";
 
 jest.mock("@gorhom/bottom-sheet", () => require("./doubles/bottomSheet"));
+jest.mock("@shopify/react-native-skia", () => require("./doubles/skia"));
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => require("./doubles/swipeable"));
 jest.mock(
   "react-native-safe-area-context",

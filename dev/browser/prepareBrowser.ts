@@ -9,6 +9,7 @@ import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 
 import { createBrowserAudioPlayers } from "./browserAudioPlayers";
 import { browserFileStore } from "./browserFileStore";
+import { browserReminderScheduler } from "./browserReminderScheduler";
 import { browserSecretStore } from "./browserSecretStore";
 
 /** Loads what the browser preview lacks, and returns its stand-ins for the phone's adapters. */
@@ -22,6 +23,7 @@ export async function prepareBrowser(): Promise<Omit<Adapters, ServerAdapterName
     fileStore: browserFileStore,
     // Browsers log a warning for vibration without a user gesture.
     haptics: { playTick() {}, playSuccess() {} },
+    reminderScheduler: browserReminderScheduler,
     secretStore: browserSecretStore,
   };
 }

@@ -9,12 +9,14 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HomeScreen } from "@/components/home/HomeScreen";
 import { LessonsScreen } from "@/components/lessons/LessonsScreen";
 import { MiniPlayer } from "@/components/player/MiniPlayer";
+import { ProgressScreen } from "@/components/progress/ProgressScreen";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { WordsScreen } from "@/components/words/WordsScreen";
 import { fontFamilies, spacing } from "@/theme/tokens";
 import { useColors } from "@/theme/useTheme";
 
 import type { TabParamList } from "./routes";
+import { useReminderNavigation } from "./useReminderNavigation";
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -31,6 +33,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  useReminderNavigation();
   return (
     <Tab.Navigator
       tabBar={(props) => (
@@ -58,6 +61,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Words" component={WordsScreen} />
       <Tab.Screen name="Lessons" component={LessonsScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
     </Tab.Navigator>
   );
 }

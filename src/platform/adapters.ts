@@ -4,6 +4,7 @@ import type { AudioPlayer } from "./audioPlayer";
 import type { Billing } from "./billing";
 
 import type { FileStore } from "./fileStore";
+import type { ReminderScheduler } from "./reminderScheduler";
 
 export type Unsubscribe = () => void;
 
@@ -80,6 +81,7 @@ export interface Adapters {
   identityProvider: IdentityProvider;
   lessonPlayer: AudioPlayer;
   networkMonitor: NetworkMonitor;
+  reminderScheduler: ReminderScheduler;
   secretStore: SecretStore;
   sqlDriver: SqlDriver;
 }

@@ -8,6 +8,7 @@ import { LessonService } from "./lessonService";
 import { PlaybackService } from "./playback/playbackService";
 import { PronunciationCache } from "./playback/pronunciationCache";
 import { PronunciationService } from "./playback/pronunciationService";
+import { ReminderService } from "./reminderService";
 import { ReviewService } from "./reviewService";
 import { SettingsService } from "./settingsService";
 import { LiveUpdates } from "./sync/liveUpdates";
@@ -23,6 +24,7 @@ export interface UserServices extends ServiceContext {
   lessons: LessonService;
   playback: PlaybackService;
   pronunciation: PronunciationService;
+  reminders: ReminderService;
   reviews: ReviewService;
   settings: SettingsService;
   synchronizer: Synchronizer;
@@ -41,6 +43,7 @@ export function createUserServices(context: ServiceContext): UserServices {
   const lessons = new LessonService(context, synchronizer, reviews);
   const words = new WordService(context, reviews);
   const settings = new SettingsService(context);
+  const reminders = new ReminderService(context);
   const requestSync = (): void => syncScheduler.requestSync();
   const downloads = new DownloadService(context, lessons);
   const playback = new PlaybackService(context, lessons, downloads, requestSync);
@@ -55,6 +58,7 @@ export function createUserServices(context: ServiceContext): UserServices {
     lessons,
     playback,
     pronunciation,
+    reminders,
     reviews,
     settings,
     synchronizer,
@@ -71,6 +75,7 @@ export function createUserServices(context: ServiceContext): UserServices {
       playback,
       pronunciationCache,
       pronunciation,
+      reminders,
     ],
   };
 }

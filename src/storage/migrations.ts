@@ -27,6 +27,7 @@ const MIGRATION_SCRIPTS = [
     schedule TEXT NOT NULL
   ) WITHOUT ROWID;
   CREATE INDEX schedules_by_due_date ON schedules (due_date, stage, lapses);
+  CREATE INDEX schedules_by_learned_date ON schedules (schedule ->> '$.learnedDates[#-1]');
 
   CREATE TABLE stale_schedules (word_id TEXT PRIMARY KEY) WITHOUT ROWID;
 
@@ -63,6 +64,16 @@ const MIGRATION_SCRIPTS = [
     row_id TEXT NOT NULL,
     operation TEXT NOT NULL
   );
+
+  CREATE TABLE reminders (
+    id TEXT PRIMARY KEY,
+    word_id TEXT NOT NULL,
+    channel TEXT NOT NULL,
+    fire_at_ms INTEGER NOT NULL,
+    local_date TEXT NOT NULL,
+    local_time TEXT NOT NULL,
+    delivered INTEGER NOT NULL
+  ) WITHOUT ROWID;
 
   CREATE TABLE stored_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   `,

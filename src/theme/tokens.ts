@@ -16,6 +16,10 @@ export const lightColors = {
   learningFill: "#FBEBCB",
   learnedText: "#1E6334",
   learnedFill: "#D9F0DF",
+  newBar: "#4353B0",
+  learningBar: "#C47F17",
+  learnedBar: "#2F8A4C",
+  learnedBarMuted: "#B4DCC0",
   /** Text and controls on a cover palette's primary or shade colour. */
   onCover: "#FFFFFF",
   onCoverMuted: "rgba(255, 255, 255, 0.84)",
@@ -44,6 +48,10 @@ export const darkColors: Colors = {
   learningFill: "#41300F",
   learnedText: "#93DBA6",
   learnedFill: "#17381F",
+  newBar: "#A9B4FF",
+  learningBar: "#F3C878",
+  learnedBar: "#93DBA6",
+  learnedBarMuted: "#356344",
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

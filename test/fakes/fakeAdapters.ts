@@ -16,6 +16,7 @@ import {
 } from "./basicFakes";
 import { FakeAudioPlayer } from "./fakeAudioPlayer";
 import { FakeFileStore } from "./fakeFileStore";
+import { FakeReminderScheduler } from "./fakeReminderScheduler";
 import { SqlJsDriver } from "./sqlJsDriver";
 
 export type FakeAdapters = ReturnType<typeof createFakeAdapters>;
@@ -47,6 +48,7 @@ export function createFakeAdapters(server = new InMemoryServer()) {
     identityProvider: new FakeIdentityProvider(),
     lessonPlayer: new FakeAudioPlayer(SAMPLE_AUDIO_FIELDS.durationSec, canReadUri),
     networkMonitor,
+    reminderScheduler: new FakeReminderScheduler(),
     secretStore: new FakeSecretStore(),
     sqlDriver: new SqlJsDriver(),
   } satisfies Adapters;

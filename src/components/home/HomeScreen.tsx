@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { AddWordsSheet } from "@/components/add-words/AddWordsSheet";
+import { ReminderPermissionBanner } from "@/components/reminders/ReminderPermissionBanner";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -37,6 +38,7 @@ export function HomeScreen(): ReactElement {
     <Screen isTab header={<TabHeader title={greeting} action={settingsButton} />}>
       <QuickAddField />
       <SyncBanner />
+      <ReminderPermissionBanner hasWords={hasWords} />
       <ContinueListeningCard />
       {counts && !hasWords && (
         <Card>

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
+import { RemindersSection } from "@/components/reminders/RemindersSection";
 import { StackHeader } from "@/components/ui/Headers";
 import { Icon } from "@/components/ui/Icon";
 import { ListItem } from "@/components/ui/ListItem";
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Settings" />}>
       <PlanSection />
+      <RemindersSection />
       <PlaybackSection />
       <DownloadsSection />
       <AccountSection />

@@ -3,6 +3,7 @@ import { loadArtworkUri } from "./artwork";
 import { createAudioPlayers } from "./audioPlayers";
 import { basicAdapters } from "./basicAdapters";
 import { fileStore } from "./fileStore";
+import { createReminderScheduler } from "./reminderScheduler";
 import { secretStore } from "./secretStore";
 
 /** The adapters that an entry point chooses together with its server. */
@@ -13,6 +14,7 @@ export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
     ...basicAdapters,
     ...createAudioPlayers(loadArtworkUri),
     fileStore,
+    reminderScheduler: createReminderScheduler(),
     secretStore,
   };
 }

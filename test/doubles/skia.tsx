@@ -1,0 +1,4 @@
+import { View } from "react-native";
+
+export const Canvas = View;
+export const RoundedRect = () => null;
