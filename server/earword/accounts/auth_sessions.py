@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
@@ -37,6 +38,8 @@ def create_auth_session(session: Session, user_id: UUID, secret_key: SecretStr) 
     return encode_token(claims, "earword:session", secret_key)
 
 
+# Safe to cache: a session token has no expiry, and verify_auth_session() checks revocation.
+@lru_cache(maxsize=10_000)
 def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
     claims = decode_token(token, "earword:session", secret_key)
     if claims is None:
