@@ -8,6 +8,7 @@ import { basicAdapters } from "@/platform/expo/basicAdapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 
 import { createBrowserAudioPlayers } from "./browserAudioPlayers";
+import { browserDocumentExchange } from "./browserDocumentExchange";
 import { browserFileStore } from "./browserFileStore";
 import { browserReminderScheduler } from "./browserReminderScheduler";
 import { browserSecretStore } from "./browserSecretStore";
@@ -20,6 +21,7 @@ export async function prepareBrowser(): Promise<Omit<Adapters, ServerAdapterName
   return {
     ...basicAdapters,
     ...createBrowserAudioPlayers(),
+    documentExchange: browserDocumentExchange,
     fileStore: browserFileStore,
     // Browsers log a warning for vibration without a user gesture.
     haptics: { playTick() {}, playSuccess() {} },

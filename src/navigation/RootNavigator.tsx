@@ -5,10 +5,12 @@ import type { ReactElement } from "react";
 
 import { CreateLessonScreen } from "@/components/create-lesson/CreateLessonScreen";
 import { EditWordScreen } from "@/components/edit-word/EditWordScreen";
+import { ImportScreen } from "@/components/import/ImportScreen";
 import { LicencesScreen } from "@/components/licences/LicencesScreen";
 import { PlayerScreen } from "@/components/player/PlayerScreen";
 import { ReviewScreen } from "@/components/review/ReviewScreen";
 import { SettingsScreen } from "@/components/settings/SettingsScreen";
+import { TopicDetailScreen } from "@/components/topic-detail/TopicDetailScreen";
 import { WordDetailScreen } from "@/components/word-detail/WordDetailScreen";
 import { useColors, useIsDark } from "@/theme/useTheme";
 
@@ -33,10 +35,12 @@ export function RootNavigator(): ReactElement {
             options={SLIDE_UP_OPTIONS}
           />
           <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Import" component={ImportScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Licences" component={LicencesScreen} />
           <Stack.Screen name="Player" component={PlayerScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Review" component={ReviewScreen} options={SLIDE_UP_OPTIONS} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />
           <Stack.Screen name="WordDetail" component={WordDetailScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>

@@ -10,6 +10,7 @@ import { HomeScreen } from "@/components/home/HomeScreen";
 import { LessonsScreen } from "@/components/lessons/LessonsScreen";
 import { MiniPlayer } from "@/components/player/MiniPlayer";
 import { ProgressScreen } from "@/components/progress/ProgressScreen";
+import { TopicsScreen } from "@/components/topics/TopicsScreen";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { WordsScreen } from "@/components/words/WordsScreen";
 import { fontFamilies, spacing } from "@/theme/tokens";
@@ -60,6 +61,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Words" component={WordsScreen} />
+      <Tab.Screen name="Topics" component={TopicsScreen} />
       <Tab.Screen name="Lessons" component={LessonsScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
     </Tab.Navigator>

@@ -2,6 +2,7 @@ import type { SignInRequest } from "@/api/types";
 
 import type { AudioPlayer } from "./audioPlayer";
 import type { Billing } from "./billing";
+import type { DocumentExchange } from "./documentExchange";
 
 import type { FileStore } from "./fileStore";
 import type { ReminderScheduler } from "./reminderScheduler";
@@ -74,6 +75,7 @@ export interface Adapters {
   clipboard: Clipboard;
   clipPlayer: AudioPlayer;
   createId(): string;
+  documentExchange: DocumentExchange;
   fileStore: FileStore;
   getNow(): Date;
   haptics: Haptics;

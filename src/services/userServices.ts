@@ -14,6 +14,7 @@ import { SettingsService } from "./settingsService";
 import { LiveUpdates } from "./sync/liveUpdates";
 import { Synchronizer } from "./sync/synchronizer";
 import { SyncScheduler } from "./sync/syncScheduler";
+import { WordFileService } from "./wordFileService";
 import { WordService } from "./wordService";
 
 export interface UserServices extends ServiceContext {
@@ -28,6 +29,7 @@ export interface UserServices extends ServiceContext {
   reviews: ReviewService;
   settings: SettingsService;
   synchronizer: Synchronizer;
+  wordFiles: WordFileService;
   words: WordService;
   /** Started in this order and stopped in reverse. */
   backgroundServices: BackgroundService[];
@@ -62,6 +64,7 @@ export function createUserServices(context: ServiceContext): UserServices {
     reviews,
     settings,
     synchronizer,
+    wordFiles: new WordFileService(context, words),
     words,
     backgroundServices: [
       context.connectivity,

@@ -80,7 +80,8 @@ export class WordService {
     return this.context.database.write(["words", "outbox"], task);
   }
 
-  private async insertWords(sql: SqlExecutor, drafts: WordDraft[]): Promise<AddWordsResult> {
+  /** The caller provides the transaction, with the scopes "words" and "outbox". */
+  async insertWords(sql: SqlExecutor, drafts: WordDraft[]): Promise<AddWordsResult> {
     const { createId } = this.context.adapters;
     const result: AddWordsResult = { addedWordIds: [], duplicates: [], rejectedWords: [] };
     const candidates: WordRecord[] = [];

@@ -75,6 +75,14 @@ const MIGRATION_SCRIPTS = [
     delivered INTEGER NOT NULL
   ) WITHOUT ROWID;
 
+  CREATE TABLE import_batches (
+    id TEXT PRIMARY KEY,
+    file_name TEXT NOT NULL,
+    found INTEGER NOT NULL,
+    added INTEGER NOT NULL,
+    at TEXT NOT NULL
+  );
+
   CREATE TABLE stored_values (key TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID;
   `,
 ];

@@ -15,6 +15,7 @@ import {
   FakeSecretStore,
 } from "./basicFakes";
 import { FakeAudioPlayer } from "./fakeAudioPlayer";
+import { FakeDocumentExchange } from "./fakeDocumentExchange";
 import { FakeFileStore } from "./fakeFileStore";
 import { FakeReminderScheduler } from "./fakeReminderScheduler";
 import { SqlJsDriver } from "./sqlJsDriver";
@@ -41,6 +42,7 @@ export function createFakeAdapters(server = new InMemoryServer()) {
     clipboard: new FakeClipboard(),
     clipPlayer: new FakeAudioPlayer(1, canReadUri),
     createId: (): string => randomUUID(),
+    documentExchange: new FakeDocumentExchange(),
     fileStore,
     getNow: () => new Date(),
     haptics: new FakeHaptics(),

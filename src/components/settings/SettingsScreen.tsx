@@ -10,6 +10,7 @@ import { Screen } from "@/components/ui/Screen";
 
 import { AccountSection } from "./AccountSection";
 import { DownloadsSection } from "./DownloadsSection";
+import { ExportSection } from "./ExportSection";
 import { PlanSection } from "./PlanSection";
 import { PlaybackSection } from "./PlaybackSection";
 import { SettingsSection } from "./SettingsSection";
@@ -22,6 +23,7 @@ export function SettingsScreen(): ReactElement {
       <RemindersSection />
       <PlaybackSection />
       <DownloadsSection />
+      <ExportSection />
       <AccountSection />
       <SettingsSection title="About">
         <ListItem

@@ -26,7 +26,9 @@ export function findDelimiter(lines: SourceLine[]): string | null {
     getMatchRatio(firstSeparators, (separator) => separator === delimiter),
   );
   const maxRatio = Math.max(...ratios);
-  return maxRatio >= MIN_DELIMITED_LINE_RATIO ? (DELIMITERS[ratios.indexOf(maxRatio)] ?? null) : null;
+  return maxRatio >= MIN_DELIMITED_LINE_RATIO
+    ? (DELIMITERS[ratios.indexOf(maxRatio)] ?? null)
+    : null;
 }
 
 /** Returns the rows that are not blank. */
@@ -53,7 +55,10 @@ export function joinOverflowCells(rows: TableRow[], delimiter: string): TableRow
   return rows.map(({ lineNumber, cells }) => {
     if (cells.length <= columnCount) return { lineNumber, cells };
     const overflowCells = cells.slice(columnCount - 1).filter((cell) => cell !== "");
-    return { lineNumber, cells: [...cells.slice(0, columnCount - 1), overflowCells.join(delimiter)] };
+    return {
+      lineNumber,
+      cells: [...cells.slice(0, columnCount - 1), overflowCells.join(delimiter)],
+    };
   });
 }
 

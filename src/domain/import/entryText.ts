@@ -20,9 +20,11 @@ export const MEANING_SEPARATOR =
 const PART_OF_SPEECH =
   "(?:n|v|vt|vi|adj|adv|prep|conj|pron|det|phr|phr\\.? ?v|noun|verb|adjective|adverb|preposition|conjunction|pronoun|phrasal verb|idiom|phrase)";
 const GRAMMAR_LABEL = new RegExp(`^(?:${PART_OF_SPEECH}\\.?|[abc][12])$`, "i");
-const TRAILING_GRAMMAR = /(?:,?\s(?:(?:n|v|vt|vi|adj|adv|prep|conj|pron|det)\.|adj|adv|[ABC][12]))+$/;
+const TRAILING_GRAMMAR =
+  /(?:,?\s(?:(?:n|v|vt|vi|adj|adv|prep|conj|pron|det)\.|adj|adv|[ABC][12]))+$/;
 const ANNOTATION = /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/[^/]+\/)/g;
-const DECORATION = /^(?:[\s"“”„«»\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+|(?:[\s"“”«»,;\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+$/gu;
+const DECORATION =
+  /^(?:[\s"“”„«»\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+|(?:[\s"“”«»,;\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+$/gu;
 const BOLD_PREFIX = /^\*\*([^*]{1,60})\*\*\s+(?=\p{L})/u;
 const NON_LATIN_LETTER = /[^\P{L}\p{Script=Latin}]/u;
 const PLAIN_WORD = /^[A-Za-z][a-z]{0,39}$/;

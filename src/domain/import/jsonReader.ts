@@ -18,7 +18,9 @@ export function readJson(text: string): WordFile | null {
   const wordKeyIndex = Math.max(0, header.map(getLabelRole).findIndex(isWordRole));
   const rows = items.map((item, index) => {
     const leadingCells = Array<string>(wordKeyIndex).fill("");
-    const values = isObject(item) ? header.map((key) => item[key]) : leadingCells.concat(item as []);
+    const values = isObject(item)
+      ? header.map((key) => item[key])
+      : leadingCells.concat(item as []);
     return { lineNumber: index + 1, cells: values.map(formatValue) };
   });
   return { tables: [buildTable(header, rows)], skippedRows: [] };

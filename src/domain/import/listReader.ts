@@ -100,7 +100,9 @@ function getNoteText(node: OutlineNode): string {
 
 function isChatLine({ style, text, word }: OutlineNode): boolean {
   const isCapitalizedSentence = /^\P{Ll}.*[!:]/u.test(text) || word.includes(" ");
-  return style === "plain" && isCapitalizedSentence && CHAT_PHRASE.test(word) && /^\p{Lu}/u.test(word);
+  return (
+    style === "plain" && isCapitalizedSentence && CHAT_PHRASE.test(word) && /^\p{Lu}/u.test(word)
+  );
 }
 
 function isHeaderLine({ meaning, style, word }: OutlineNode): boolean {

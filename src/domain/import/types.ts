@@ -1,21 +1,10 @@
 import type { WordViolation } from "../wordText";
 
 export type FileErrorCode =
-  | "too_large"
-  | "workbook"
-  | "pdf"
-  | "document"
-  | "unreadable"
-  | "invalid_json"
-  | "no_words";
+  "too_large" | "workbook" | "pdf" | "document" | "unreadable" | "invalid_json" | "no_words";
 
 export type SkipReason =
-  | WordViolation
-  | "detail"
-  | "heading"
-  | "not_english"
-  | "prose"
-  | "undecodable";
+  WordViolation | "detail" | "heading" | "not_english" | "prose" | "undecodable";
 
 export interface SourceLine {
   /** One-based. In JSON it is the position of the item. */

@@ -2,6 +2,7 @@ import type { Adapters } from "../adapters";
 import { loadArtworkUri } from "./artwork";
 import { createAudioPlayers } from "./audioPlayers";
 import { basicAdapters } from "./basicAdapters";
+import { documentExchange } from "./documentExchange";
 import { fileStore } from "./fileStore";
 import { createReminderScheduler } from "./reminderScheduler";
 import { secretStore } from "./secretStore";
@@ -13,6 +14,7 @@ export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
   return {
     ...basicAdapters,
     ...createAudioPlayers(loadArtworkUri),
+    documentExchange,
     fileStore,
     reminderScheduler: createReminderScheduler(),
     secretStore,

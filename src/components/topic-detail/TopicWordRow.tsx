@@ -1,0 +1,93 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+  ReduceMotion,
+} from "react-native-reanimated";
+
+import { Icon } from "@/components/ui/Icon";
+import { Fill } from "@/components/ui/Row";
+import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
+import type { TopicWord } from "@/data/topics";
+import { ANIMATION_DURATION_MS, radii, sizes, spacing } from "@/theme/tokens";
+import { createThemedStyles } from "@/theme/useTheme";
+
+const HIGHLIGHT_DURATION_MS = 900;
+const COPY_ACTIONS = [{ name: "longpress", label: "Copy" }];
+
+interface TopicWordRowProps {
+  word: TopicWord;
+  /** Undefined until the word is saved. */
+  savedWordId: string | undefined;
+  onAdd(words: TopicWord[]): void;
+  onCopy(text: string): void;
+}
+
+export const TopicWordRow = memo(function TopicWordRow(props: TopicWordRowProps) {
+  const { word, savedWordId, onAdd, onCopy } = props;
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const highlightOpacity = useSharedValue(0);
+  const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
+
+  function copyWord(): void {
+    onCopy(word.text);
+    const fadeOut = withTiming(0, { duration: ANIMATION_DURATION_MS });
+    highlightOpacity.set(1);
+    // Reduce Motion removes the fade, but the highlight must stay visible for its duration.
+    highlightOpacity.set(withDelay(HIGHLIGHT_DURATION_MS, fadeOut, ReduceMotion.Never));
+  }
+
+  return (
+    <Touchable
+      aria-label={`${savedWordId ? `${word.text}, saved` : `Add ${word.text}`}: ${word.gloss}`}
+      accessibilityActions={COPY_ACTIONS}
+      onAccessibilityAction={copyWord}
+      onLongPress={copyWord}
+      onPress={() =>
+        savedWordId ? navigation.navigate("WordDetail", { wordId: savedWordId }) : onAdd([word])
+      }
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />
+      <View style={styles.row}>
+        <Fill>
+          <Text variant="word">{word.text}</Text>
+          <Text variant="caption" color="textMuted">
+            {word.gloss}
+          </Text>
+        </Fill>
+        <View style={[styles.badge, savedWordId !== undefined && styles.savedBadge]}>
+          <Icon
+            name={savedWordId ? "check" : "plus"}
+            color={savedWordId ? "learnedText" : "accent"}
+          />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  highlight: { backgroundColor: colors.accentSoft },
+  badge: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentSoft,
+  },
+  savedBadge: { backgroundColor: colors.learnedFill },
+}));
