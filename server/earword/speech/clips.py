@@ -10,9 +10,9 @@ from numpy.typing import NDArray
 from earword.speech.synthesizer import SAMPLE_RATE, Samples
 
 TARGET_LOUDNESS_LUFS = -16.0
-SILENCE_THRESHOLD_RATIO = 0.002
+SILENCE_THRESHOLD_RATIO = 0.005
 # Keeps weak consonants that are below the threshold, and holds the fades.
-EDGE_SAMPLE_COUNT = SAMPLE_RATE * 30 // 1000
+EDGE_SAMPLE_COUNT = SAMPLE_RATE * 25 // 1000
 
 # ITU-R BS.1770: K-weighting biquads (specified at 48 kHz) and 400 ms blocks every 100 ms.
 K_WEIGHTING_SAMPLE_RATE = 48_000
@@ -29,8 +29,8 @@ RELATIVE_GATE_RATIO = 0.1
 LOUDNESS_OFFSET_DB = -0.691
 
 
-def load_clip(wav_path: Path) -> Samples:
-    samples = _read_resampled(wav_path)
+def load_clip(wav_path: Path, pitch_ratio: float) -> Samples:
+    samples = _read_resampled(wav_path, pitch_ratio)
     if not samples.any():
         return samples[:0]
     clip = _trim_silence(samples)
@@ -40,11 +40,11 @@ def load_clip(wav_path: Path) -> Samples:
     return clip * np.float32(10 ** ((TARGET_LOUDNESS_LUFS - _measure_loudness(clip)) / 20))
 
 
-def _read_resampled(wav_path: Path) -> Samples:
+def _read_resampled(wav_path: Path, pitch_ratio: float) -> Samples:
     with wave.open(str(wav_path)) as wav_file:
         pcm = np.frombuffer(wav_file.readframes(wav_file.getnframes()), dtype=np.int16)
         frame = av.AudioFrame.from_ndarray(pcm[np.newaxis], format="s16", layout="mono")
-        frame.sample_rate = wav_file.getframerate()
+        frame.sample_rate = round(wav_file.getframerate() * pitch_ratio)
     resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
     frames = [*resampler.resample(frame), *resampler.resample(None)]
     return np.concatenate([frame.to_ndarray()[0] for frame in frames], dtype=np.float32)

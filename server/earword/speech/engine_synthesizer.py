@@ -34,6 +34,7 @@ class EngineSynthesizer:
         return [clips.get(utterance, np.zeros(0, np.float32)) for utterance in utterances]
 
     def _synthesize_batch(self, batch: list[Utterance]) -> dict[Utterance, Samples]:
+        engine = self.engines[batch[0].speaker]
         lexicon = build_lexicon(batch[0].pronunciations)
         with TemporaryDirectory(prefix="earword-speech-") as directory:
             requests = {
@@ -44,9 +45,10 @@ class EngineSynthesizer:
                 )
                 for index, utterance in enumerate(batch)
             }
-            self.engines[batch[0].speaker].write_clips(list(requests.values()), lexicon)
+            engine.write_clips(list(requests.values()), lexicon)
             return {
-                utterance: load_clip(request.output_path) for utterance, request in requests.items()
+                utterance: load_clip(request.output_path, engine.pitch_ratio)
+                for utterance, request in requests.items()
             }
 
 

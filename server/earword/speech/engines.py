@@ -21,6 +21,9 @@ ENGINE_TIMEOUT_SEC = 60
 SLOW_SPEECH_RATE = 0.75
 # Lisp cells. The default heap of ten million cells costs 327 MB per process.
 FESTIVAL_HEAP_SIZE = 1_000_000
+# Lowering slt's pitch and formants by two semitones removes about a third of the benchmark's
+# recognition errors. The engine speaks faster by the same ratio, so the tempo is unchanged.
+FESTIVAL_PITCH_RATIO = 0.88
 # Festival guesses these from their context, whatever the lexicon says.
 FESTIVAL_HOMOGRAPHS = frozenset({"read", "lead"})
 
@@ -33,12 +36,18 @@ class EngineRequest:
 
 
 class SpeechEngine(Protocol):
+    @property
+    def pitch_ratio(self) -> float:
+        """The factor to apply to the sample rate of the engine's WAV files."""
+        ...
+
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None: ...
 
 
 @dataclass(frozen=True)
 class FliteEngine:
     voice: str
+    pitch_ratio: float = 1.0
 
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
         # flite guesses homographs and spells out unusual words. Function words need no alias,
@@ -64,6 +73,7 @@ class FliteEngine:
 @dataclass(frozen=True)
 class FestivalEngine:
     voice: str
+    pitch_ratio: float = FESTIVAL_PITCH_RATIO
 
     def write_clips(self, requests: Sequence[EngineRequest], lexicon: Lexicon) -> None:
         aliases = create_aliases(token for token in lexicon if token in FESTIVAL_HOMOGRAPHS)
@@ -76,10 +86,10 @@ class FestivalEngine:
                 f'(lex.add.entry \'("{aliases.get(token, token)}" {tag} ({syllables})))'
             )
         for request in requests:
-            rate = SLOW_SPEECH_RATE if request.is_slow else 1.0
+            rate = (SLOW_SPEECH_RATE if request.is_slow else 1.0) / self.pitch_ratio
             text = apply_aliases(request.sanitized_text, aliases)
             statements += [
-                f'(set! hts_engine_params (cons \'("-r" {rate}) base_params))',
+                f'(set! hts_engine_params (cons \'("-r" {rate:.3f}) base_params))',
                 f'(utt.save.wave (SynthText "{text}") "{request.output_path}" \'riff)',
             ]
         script_path = requests[0].output_path.with_suffix(".scm")
