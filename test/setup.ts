@@ -18,6 +18,15 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 60 }),
   };
 });
+// With Node's Buffer present, the library assumes that Expo's UTF-8-only TextDecoder is Node's.
+// Without it, the library selects the same code as on Hermes.
+jest.mock("@exodus/bytes/encoding-lite.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual("@exodus/bytes/encoding-lite.js");
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
 
 beforeEach(() => {
   // A Monday at noon in the local time zone.
