@@ -4,6 +4,7 @@ import { App } from "@/App";
 import type { UserServices } from "@/services/userServices";
 
 import { createFakeAdapters, type FakeAdapters } from "./fakes/fakeAdapters";
+import { loadSqlJs } from "./fakes/sqlJsDriver";
 import { advanceTime, openSession } from "./session";
 
 interface RenderOptions {
@@ -22,6 +23,8 @@ export async function renderApp({ adapters = createFakeAdapters(), seed }: Rende
 
 /** Launches the app with whatever session the adapters hold. */
 export async function launchApp(adapters = createFakeAdapters()) {
+  // Compiling WebAssembly takes real time, which the fake clock cannot advance.
+  await loadSqlJs();
   render(<App adapters={adapters} />);
   await advanceApp();
   return { adapters, server: adapters.server };

@@ -4,12 +4,16 @@ import type { SqlDriver, SqlParameter } from "@/platform/adapters";
 
 let sqlJsPromise: ReturnType<typeof initSqlJs> | undefined;
 
+export function loadSqlJs() {
+  return (sqlJsPromise ??= initSqlJs());
+}
+
 /** Real SQLite in memory. A database outlives its connection, as a file does. */
 export class SqlJsDriver implements SqlDriver {
   readonly databases = new Map<string, Database>();
 
   async open(fileName: string) {
-    const sqlJs = await (sqlJsPromise ??= initSqlJs());
+    const sqlJs = await loadSqlJs();
     const database = this.databases.get(fileName) ?? new sqlJs.Database();
     this.databases.set(fileName, database);
     return {

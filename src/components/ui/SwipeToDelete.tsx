@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { type AccessibilityProps, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -8,6 +8,7 @@ import { createThemedStyles } from "@/theme/useTheme";
 
 import { Icon } from "./Icon";
 import { Text } from "./Text";
+import { IsSwipingContext } from "./Touchable";
 
 const ACTION_WIDTH = 112;
 
@@ -19,19 +20,23 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       rightThreshold={ACTION_WIDTH * 0.8}
       childrenContainerStyle={styles.content}
       renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableOpen={() => {
         // The list reuses this row for another item, which must not start open.
         swipeableRef.current?.reset();
+        setIsSwiping(false);
         onDelete();
       }}
     >
-      {children}
+      <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
     </ReanimatedSwipeable>
   );
 }

@@ -1,0 +1,55 @@
+import { advanceApp, openTab, press, renderApp, typeText } from "@test/renderApp";
+import { addWords } from "@test/session";
+import { fireEvent, screen } from "@testing-library/react-native";
+
+async function openWords() {
+  await renderApp({ seed: (services) => addWords(services, "blunt", "candid") });
+  await openTab("Words");
+}
+
+async function deleteRow(name: RegExp) {
+  fireEvent(screen.getByRole("button", { name }), "accessibilityAction", {
+    nativeEvent: { actionName: "delete" },
+  });
+  await advanceApp();
+}
+
+test("a row shows the word's stage and due date", async () => {
+  await openWords();
+
+  expect(screen.getByRole("button", { name: /^blunt/ })).toHaveTextContent(/NewTomorrow$/);
+});
+
+test("searching hides the other words", async () => {
+  await openWords();
+
+  await typeText("Search", "cand");
+
+  expect(screen.getByText("candid")).toBeOnTheScreen();
+  expect(screen.queryByText("blunt")).toBeNull();
+});
+
+test("a stage without words explains how words get there", async () => {
+  await openWords();
+
+  await press("Learned 0", "radio");
+
+  expect(screen.getByText("No words in Learned")).toBeOnTheScreen();
+});
+
+test("the delete action removes the row", async () => {
+  await openWords();
+
+  await deleteRow(/^blunt/);
+
+  expect(screen.queryByText("blunt")).toBeNull();
+});
+
+test("Undo brings a deleted row back", async () => {
+  await openWords();
+  await deleteRow(/^blunt/);
+
+  await press("Undo");
+
+  expect(screen.getByText("blunt")).toBeOnTheScreen();
+});

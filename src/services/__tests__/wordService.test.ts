@@ -1,0 +1,83 @@
+import { addWords, advanceDays, createLesson, getWord, openSession } from "@test/session";
+
+import { getLesson } from "@/storage/lessonRepository";
+
+async function openSessionWithReviewedWord(text = "blunt") {
+  const { services } = await openSession();
+  const [wordId] = await addWords(services, text);
+  await services.words.updateWord(wordId!, { editedDefinition: "my own meaning" });
+  await services.reviews.recordAnswer(wordId!, "knew");
+  return { services, wordId: wordId! };
+}
+
+test("a saved word in another case is a duplicate", async () => {
+  const { services } = await openSession();
+  await addWords(services, "blunt");
+
+  const result = await services.words.addWords([{ text: " BLUNT", source: "manual" }]);
+
+  expect(result).toMatchObject({ addedWordIds: [], duplicates: [{ text: "BLUNT" }] });
+});
+
+test("restoring a deleted word keeps its edits and progress", async () => {
+  const { services, wordId } = await openSessionWithReviewedWord();
+  await services.words.deleteWord(wordId);
+
+  await services.words.restoreWord(wordId);
+
+  expect(await getWord(services, "blunt")).toMatchObject({
+    definition: "my own meaning",
+    schedule: { reps: 1 },
+  });
+});
+
+test("adding a deleted word again makes it New", async () => {
+  const { services, wordId } = await openSessionWithReviewedWord();
+  await services.words.deleteWord(wordId);
+
+  await addWords(services, "blunt");
+
+  expect((await getWord(services, "blunt"))?.schedule).toMatchObject({ stage: "new", reps: 0 });
+});
+
+test("replacing the spelling keeps edits and progress", async () => {
+  const { services, wordId } = await openSessionWithReviewedWord("thriving");
+
+  await services.words.replaceSpelling(wordId, "thrive");
+
+  expect(await getWord(services, "thrive")).toMatchObject({
+    definition: "my own meaning",
+    schedule: { reps: 1 },
+  });
+});
+
+test("replacing the spelling deletes the previous word", async () => {
+  const { services, wordId } = await openSessionWithReviewedWord("thriving");
+
+  await services.words.replaceSpelling(wordId, "thrive");
+
+  expect(await getWord(services, "thriving")).toBeUndefined();
+});
+
+test("a deleted word leaves the word list of a ready lesson", async () => {
+  const { services } = await openSession();
+  const lessonId = await createLesson(services, ["blunt", "candid", "thrive"]);
+
+  await services.words.deleteWord(services.words.getWordId("candid"));
+
+  expect(await services.database.read((sql) => getLesson(sql, lessonId))).toMatchObject({
+    status: "ready",
+    wordIds: ["blunt", "thrive"].map((text) => services.words.getWordId(text)),
+  });
+});
+
+test("a review sorts after the word's history when the clock has gone back", async () => {
+  const { services } = await openSession();
+  const [wordId] = await addWords(services, "blunt");
+  const firstEvent = await services.reviews.recordAnswer(wordId!, "knew");
+  advanceDays(-3);
+
+  const secondEvent = await services.reviews.recordAnswer(wordId!, "forgot");
+
+  expect(secondEvent!.atMs).toBeGreaterThan(firstEvent!.atMs);
+});
