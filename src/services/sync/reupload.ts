@@ -1,10 +1,10 @@
 import type { SyncOperation, WordFields, WordRecord } from "@/api/types";
 import type { SqlExecutor } from "@/platform/adapters";
 import { enqueueOperations } from "@/storage/outboxRepository";
-import { getAllReviewEvents } from "@/storage/reviewEventRepository";
+import { getAllReviewEvents, getReviewEventsByWordId } from "@/storage/reviewEventRepository";
 import { SETTINGS } from "@/storage/storedValues";
 import { getValue } from "@/storage/valueRepository";
-import { getAllWordRecords } from "@/storage/wordRepository";
+import { getAllWordRecords, getWordRecords } from "@/storage/wordRepository";
 
 import { buildAddEventOperation, buildAddWordOperation } from "./operations";
 
@@ -17,6 +17,29 @@ export async function enqueueReupload(sql: SqlExecutor, createId: () => string):
     ...events.map((event) => buildAddEventOperation(createId(), event)),
     { operationId: createId(), type: "updateSettings", fields: await getValue(sql, SETTINGS) },
   ]);
+}
+
+/**
+ * The server refuses every edit and review of a word whose addition was invalid. This queues such
+ * a word again with its history, and without the refused note and gloss.
+ */
+export async function enqueueRepairedWords(
+  sql: SqlExecutor,
+  invalidOperations: SyncOperation[],
+  createId: () => string,
+): Promise<void> {
+  for (const operation of invalidOperations) {
+    if (operation.type !== "addWord") continue;
+    if (operation.note === null && operation.gloss === null) continue;
+    const [record] = await getWordRecords(sql, [operation.wordId]);
+    if (!record) continue;
+    const note = record.note === operation.note ? null : record.note;
+    const events = (await getReviewEventsByWordId(sql, [record.id])).get(record.id) ?? [];
+    await enqueueOperations(sql, [
+      ...buildWordOperations({ ...record, note, gloss: null }, createId),
+      ...events.map((event) => buildAddEventOperation(createId(), event)),
+    ]);
+  }
 }
 
 function buildWordOperations(record: WordRecord, createId: () => string): SyncOperation[] {

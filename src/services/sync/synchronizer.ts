@@ -2,7 +2,8 @@ import PQueue from "p-queue";
 import { createStore } from "zustand/vanilla";
 
 import { readBody } from "@/api/client";
-import type { PullResponse } from "@/api/types";
+import { hasStatus } from "@/api/errors";
+import type { OperationResult, PullResponse, SyncOperation } from "@/api/types";
 import type { DataScope } from "@/storage/database";
 import {
   countPendingOperations,
@@ -15,11 +16,12 @@ import { getValue, setValue } from "@/storage/valueRepository";
 
 import { logUnexpectedError } from "../backgroundTask";
 import type { ServiceContext } from "../context";
-import { enqueueReupload } from "./reupload";
+import { enqueueRepairedWords, enqueueReupload } from "./reupload";
 import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
 
 const PUSH_BATCH_SIZE = 250;
 const REPLAY_BATCH_SIZE = 500;
+const INVALID_OPERATION = "invalid_operation";
 
 /** The sync protocol. `SyncScheduler` decides when it runs. */
 export class Synchronizer {
@@ -52,19 +54,37 @@ export class Synchronizer {
   }
 
   private async push(): Promise<void> {
-    const { api, database } = this.context;
+    const { adapters, database } = this.context;
     for (;;) {
       const operations = await database.read((sql) => getPendingOperations(sql, PUSH_BATCH_SIZE));
       if (operations.length === 0) return;
-      const { results } = await readBody(api.POST("/sync/push", { body: { operations } }));
+      const results = await this.sendOperations(operations);
       const rejectedRows = getRejectedRows(results);
+      const invalidOperations = operations.filter(
+        (_, index) => results[index]?.errorCode === INVALID_OPERATION,
+      );
       await database.write(getChangedScopes(rejectedRows), async (sql) => {
         await deleteOperations(
           sql,
           operations.map((operation) => operation.operationId),
         );
+        await enqueueRepairedWords(sql, invalidOperations, adapters.createId);
         await saveServerRows(sql, rejectedRows);
       });
+    }
+  }
+
+  /** Halves a batch that is too large for the server, until an oversized operation is alone. */
+  private async sendOperations(operations: SyncOperation[]): Promise<OperationResult[]> {
+    const { api } = this.context;
+    try {
+      return (await readBody(api.POST("/sync/push", { body: { operations } }))).results;
+    } catch (error) {
+      if (!hasStatus(error, 413)) throw error;
+      if (operations.length === 1) return operations.map(buildInvalidResult);
+      const middleIndex = Math.ceil(operations.length / 2);
+      const firstResults = await this.sendOperations(operations.slice(0, middleIndex));
+      return [...firstResults, ...(await this.sendOperations(operations.slice(middleIndex)))];
     }
   }
 
@@ -107,6 +127,11 @@ export class Synchronizer {
       await database.write(["words"], (sql) => replaySchedules(sql, wordIds));
     }
   }
+}
+
+function buildInvalidResult({ operationId }: SyncOperation): OperationResult {
+  const noRows = { word: null, lesson: null, settings: null };
+  return { operationId, status: "rejected", errorCode: INVALID_OPERATION, ...noRows };
 }
 
 function getChangedScopes(rows: ServerRows): DataScope[] {
