@@ -153,6 +153,7 @@ COLLOCATION_QUESTION = (
     "One {kind} completes both of these. Which?",
     "The same {kind} is missing twice. What is it?",
     "Which {kind} fits both?",
+    "Two gaps, one answer. What is it?",
 )
 INITIAL_QUESTION = (
     "Which {kind} from today starts with the letter {letter}?",
@@ -176,6 +177,7 @@ BUILD_UP = (
     "Let's build a sentence with {word}, starting from the end. Repeat each part.",
     "Here's {word} in a sentence, piece by piece, from the end. Say each piece.",
     "We'll grow a sentence with {word} backwards. Repeat what you hear.",
+    "A longer sentence with {word} is easier from the end. Repeat each step.",
 )
 SLOW_REPEAT = (
     "Say this sentence with {word}, slowly first.",
@@ -187,14 +189,26 @@ ROLE_PLAY = (
     "Let's act out the conversation with {word}. First, repeat your line.",
     "Time for a role play with {word}. Here's your line. Repeat it.",
     "You take the second part in the conversation with {word}. Practice it first.",
+    "Remember the conversation with {word}? The reply is yours. Say it once now.",
 )
-ROLE_PLAY_CUE = ("Now I'll start, and you reply.", "Ready? Answer me.", "I speak, then you.")
-ROLE_PLAY_MODEL = ("Here's the reply.", "Compare it with this.", "Did it sound like this?")
+ROLE_PLAY_CUE = (
+    "Now I'll start, and you reply.",
+    "Ready? Answer me.",
+    "I speak, then you.",
+    "Here comes your cue.",
+)
+ROLE_PLAY_MODEL = (
+    "Here's the reply.",
+    "Compare it with this.",
+    "Did it sound like this?",
+    "Here it is again.",
+)
 OWN_SENTENCE = (
     "Now make your own sentence with {word}.",
     "Think of a situation where you could use {word}. What would you say?",
     "Imagine you're talking to a friend. Say something with {word}.",
     "Over to you. Use {word} in a sentence of your own.",
+    "How would you use {word}? Make up a sentence, and say it.",
 )
 OWN_SENTENCE_MODEL = ("Here's one possibility.", "You could say this.", "Here's one we heard.")
 OWN_COLLOCATION_SENTENCE = (

@@ -13,6 +13,9 @@ from earword.lessons.script.lines import Exercise, Pause, ScriptLine, Slot
 from earword.lessons.script.pace import Pace
 from earword.speech.text import sanitize_speech_text
 
+# A learner's longer example is played, but is too long to repeat in one pause.
+MAX_REPEATABLE_LENGTH = 130
+
 
 @dataclass(frozen=True, eq=False)
 class WordPlan:
@@ -39,9 +42,11 @@ class WordPlanner:
         self._words = words
         self._word_index = word_index
         self._variation = variation
-        # Shortest first: the first sentence is the one to say aloud.
         speakable_examples = filter(sanitize_speech_text, dict.fromkeys(self._word.examples))
         self._sentences = sorted(speakable_examples, key=len)
+        self._repeatable_sentences = [
+            sentence for sentence in self._sentences if len(sentence) <= MAX_REPEATABLE_LENGTH
+        ]
         headword = self._word.headword
         self._gap_sentences = [
             sentence
@@ -62,15 +67,17 @@ class WordPlanner:
         # A known word's opening question counts as a recall.
         is_first_recall_required = not (self._word.is_known and self._gap_sentences)
 
+        # The short format plays the shortest sentence as its one example, and repeats the next.
+        spoken_index = 1 if builder.pace is Pace.SHORT else 0
+        spoken_sentence = next(iter(self._repeatable_sentences[spoken_index:]), None)
+        say_aloud = teaching.build_say_aloud(builder, spoken_sentence)
+        examples = self._build_examples([s for s in self._sentences if s != spoken_sentence])
+
         if builder.pace is Pace.SHORT:
-            examples = self._build_examples(self._sentences[:1] + self._sentences[2:])
-            say_aloud = teaching.build_say_aloud(builder, next(iter(self._sentences[1:]), None))
             required = [*opening, *examples[:1], recap]
             coverage = [sound, final_recall, collocations, usage_note, say_aloud, second_recall]
             coverage += [dialogue, *examples[1:]]
         else:
-            examples = self._build_examples(self._sentences[1:])
-            say_aloud = teaching.build_say_aloud(builder, next(iter(self._sentences), None))
             required = [*opening, sound, say_aloud, second_recall, final_recall, recap]
             coverage = [*examples[:1], collocations, usage_note, dialogue, *examples[1:]]
         if is_first_recall_required:
@@ -116,7 +123,8 @@ class WordPlanner:
         """Yield the cue of each recall: the definition, a gap sentence, or None for a hint."""
         definition, gaps = self._word.definition, self._gap_sentences
         if not self._has_meaning_cue:
-            return chain(gaps[:2], repeat(None))
+            # A known word's chapter has already opened with the last gap sentence.
+            return chain(gaps[:-1] if self._word.is_known else gaps, repeat(None))
         if not gaps:
             return repeat(definition, 3)
         is_gap_first = self._word.is_known or self._variation % 2 == 1
@@ -149,7 +157,7 @@ class WordPlanner:
     def _build_practice(
         self, collocations: Exercise | None, dialogue: Exercise | None
     ) -> list[Exercise]:
-        builder, sentences = self._builder, self._sentences
+        builder, sentences = self._builder, self._repeatable_sentences
         collocation_sentences = [
             speaking.build_collocation_sentence(builder, text) for text in self._word.collocations
         ]

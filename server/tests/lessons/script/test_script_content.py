@@ -147,6 +147,15 @@ def test_a_meaning_in_another_script_is_shown_in_the_transcript():
     assert definition in build_script_around(build_thin_word("candid", definition)).text
 
 
+def test_a_long_example_is_played_but_never_repeated():
+    word = build_thin_word("candid", examples=["She was candid" + " and open" * 20])
+
+    lines = build_script_around(word).lines
+
+    pauses = [line.pause_sec for line in lines if line.text == word.examples[0]]
+    assert 0 < max(pauses) < 2
+
+
 def test_an_example_without_the_word_is_spoken_but_never_asked():
     word = build_thin_word("candid", examples=["She told me the truth."])
 
