@@ -6,7 +6,7 @@ import { toLocalDate } from "@/domain/localDate";
 import { buildWordsCsv } from "@/domain/wordExport";
 import { insertImportBatch } from "@/storage/importBatchRepository";
 import { getSavedTexts } from "@/storage/savedTextQueries";
-import { selectWords } from "@/storage/wordQueries";
+import { getAllWords } from "@/storage/wordQueries";
 
 import type { ServiceContext } from "./context";
 import type { AddWordsResult, WordService } from "./wordService";
@@ -74,9 +74,7 @@ export class WordFileService {
 
   async exportWords(): Promise<void> {
     const { adapters, database } = this.context;
-    const words = await database.read((sql) =>
-      selectWords(sql, "WHERE is_deleted = 0 ORDER BY normalized", []),
-    );
+    const words = await database.read(getAllWords);
     const fileName = `earword-words-${toLocalDate(adapters.getNow())}.csv`;
     await adapters.documentExchange.shareCsv(fileName, buildWordsCsv(words));
   }

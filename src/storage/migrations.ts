@@ -15,8 +15,9 @@ const MIGRATION_SCRIPTS = [
     search_meaning TEXT NOT NULL,
     record TEXT NOT NULL
   );
-  CREATE INDEX words_by_id ON words (id, is_deleted, has_definition);
   CREATE INDEX words_by_creation ON words (is_deleted, created_at_ms DESC, normalized, id);
+  CREATE INDEX words_by_search_text ON words (is_deleted, search_word, search_meaning, id);
+  CREATE INDEX words_unreviewable ON words (id) WHERE is_deleted OR NOT has_definition;
   CREATE INDEX words_needing_enrichment ON words (id) WHERE needs_enrichment;
 
   CREATE TABLE schedules (
@@ -27,6 +28,7 @@ const MIGRATION_SCRIPTS = [
     schedule TEXT NOT NULL
   ) WITHOUT ROWID;
   CREATE INDEX schedules_by_due_date ON schedules (due_date, stage, lapses);
+  CREATE INDEX schedules_by_stage ON schedules (stage);
   CREATE INDEX schedules_by_learned_date ON schedules (schedule ->> '$.learnedDates[#-1]');
 
   CREATE TABLE stale_schedules (word_id TEXT PRIMARY KEY) WITHOUT ROWID;

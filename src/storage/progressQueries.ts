@@ -1,11 +1,5 @@
 import { addLocalDays, type LocalDate } from "@/domain/localDate";
-import {
-  countLearnedByWeek,
-  getChartStartDate,
-  type LearnedWeek,
-  type LearnedWord,
-  type Streak,
-} from "@/domain/progress";
+import { getChartWeekStartDates, type LearnedWeek, type Streak } from "@/domain/progress";
 import type { SqlExecutor } from "@/platform/adapters";
 
 import { queryCount } from "./sqlHelpers";
@@ -18,16 +12,22 @@ export async function getStreak(sql: SqlExecutor, today: LocalDate): Promise<Str
   return { dayCount: await countConsecutiveReviewDays(sql, yesterday), includesToday: false };
 }
 
+/** Oldest week first. A word counts once in each week in which it moved to the learned stage. */
 export async function getLearnedWeeks(sql: SqlExecutor, today: LocalDate): Promise<LearnedWeek[]> {
+  const startDates = getChartWeekStartDates(today);
   // The first condition must match the expression of the index schedules_by_learned_date.
-  const learnedWords = await sql.query<LearnedWord>(
-    `SELECT word_id AS wordId, value AS learnedDate
+  const weeks = await sql.query<LearnedWeek>(
+    `SELECT date(value, '-6 days', 'weekday 1') AS startDate, count(DISTINCT word_id) AS wordCount
      FROM schedules, json_each(schedule, '$.learnedDates')
      WHERE schedule ->> '$.learnedDates[#-1]' >= ?1 AND value >= ?1
-       AND word_id NOT IN (SELECT id FROM words WHERE is_deleted = 1)`,
-    [getChartStartDate(today)],
+       AND word_id NOT IN (SELECT id FROM words WHERE is_deleted = 1)
+     GROUP BY startDate`,
+    startDates.slice(0, 1),
   );
-  return countLearnedByWeek(learnedWords, today);
+  return startDates.map(
+    (startDate) =>
+      weeks.find((week) => week.startDate === startDate) ?? { startDate, wordCount: 0 },
+  );
 }
 
 /** Steps back from `lastDate` with one index lookup per day, to the first day without a review. */

@@ -7,9 +7,9 @@ import type { SqlExecutor, SqlParameter } from "@/platform/adapters";
 
 import { JSON_VALUES, queryColumn, queryCount } from "./sqlHelpers";
 
-/** Every query on this join must also filter on `words.is_deleted`. */
-export const SCHEDULED_WORDS = "words JOIN schedules ON schedules.word_id = words.id";
-export const IS_REVIEWABLE = "NOT is_deleted AND has_definition";
+/** Reads the few exceptions from the index words_unreviewable, which saves a join per schedule. */
+const IS_REVIEWABLE =
+  "word_id NOT IN (SELECT id FROM words WHERE is_deleted OR NOT has_definition)";
 
 export interface WordFilter {
   searchText: string;
@@ -25,7 +25,7 @@ interface WordRow {
 /** Returns the words that are not deleted, in the order of `wordIds`. */
 export async function getWords(sql: SqlExecutor, wordIds: string[]): Promise<Word[]> {
   const rows = await sql.query<WordRow>(
-    `SELECT record, schedule, failure_count FROM ${SCHEDULED_WORDS}
+    `SELECT record, schedule, failure_count FROM words JOIN schedules ON word_id = id
      LEFT JOIN enrichment_attempts USING (word_id)
      WHERE words.id IN ${JSON_VALUES} AND NOT is_deleted`,
     [JSON.stringify(wordIds)],
@@ -34,30 +34,34 @@ export async function getWords(sql: SqlExecutor, wordIds: string[]): Promise<Wor
   return wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
 }
 
-/** Selects ids first, so that sorting and filtering never load the large `record` column. */
-export async function selectWords(
+/** `idStatement` selects only ids, so sorting and filtering never load the large `record` column. */
+async function selectWords(
   sql: SqlExecutor,
-  clauses: string,
+  idStatement: string,
   parameters: SqlParameter[],
 ): Promise<Word[]> {
-  const statement = `SELECT words.id FROM ${SCHEDULED_WORDS} ${clauses}`;
-  return getWords(sql, await queryColumn<string>(sql, statement, parameters));
+  return getWords(sql, await queryColumn<string>(sql, idStatement, parameters));
+}
+
+/** In alphabetical order. */
+export function getAllWords(sql: SqlExecutor): Promise<Word[]> {
+  return selectWords(sql, "SELECT id FROM words WHERE is_deleted = 0 ORDER BY normalized", []);
 }
 
 /** Newest first. With search text, matches in the word come before matches in its meaning. */
 export function searchWords(sql: SqlExecutor, filter: WordFilter, limit: number): Promise<Word[]> {
   const searchText = foldForSearch(filter.searchText);
-  const matchesStage = "is_deleted = 0 AND (?1 IS NULL OR stage = ?1)";
+  const selectStageIds = `SELECT id FROM words WHERE is_deleted = 0
+    AND (?1 IS NULL OR id IN (SELECT word_id FROM schedules WHERE stage = ?1))`;
   if (searchText === "") {
-    return selectWords(
-      sql,
-      `WHERE ${matchesStage} ORDER BY created_at_ms DESC, normalized LIMIT ?2`,
-      [filter.stage, limit],
-    );
+    return selectWords(sql, `${selectStageIds} ORDER BY created_at_ms DESC, normalized LIMIT ?2`, [
+      filter.stage,
+      limit,
+    ]);
   }
   return selectWords(
     sql,
-    `WHERE ${matchesStage} AND (instr(search_word, ?3) OR instr(search_meaning, ?3))
+    `${selectStageIds} AND (instr(search_word, ?3) OR instr(search_meaning, ?3))
      ORDER BY instr(search_word, ?3) = 0, instr(search_word, ?3), search_word LIMIT ?2`,
     [filter.stage, limit, searchText],
   );
@@ -74,25 +78,26 @@ export async function countWordsByStage(sql: SqlExecutor): Promise<Record<Stage,
 }
 
 export function countDueWords(sql: SqlExecutor, today: LocalDate): Promise<number> {
-  return queryCount(
-    sql,
-    `SELECT count(*) FROM ${SCHEDULED_WORDS} WHERE ${IS_REVIEWABLE} AND due_date <= ?`,
-    [today],
-  );
+  const statement = `SELECT count(*) FROM schedules WHERE ${IS_REVIEWABLE} AND due_date <= ?`;
+  return queryCount(sql, statement, [today]);
 }
 
 /** Learning words come first and New words last, so that a large import delays no review. */
 export function getDueWords(sql: SqlExecutor, today: LocalDate, limit: number): Promise<Word[]> {
   return selectWords(
     sql,
-    `WHERE ${IS_REVIEWABLE} AND due_date <= ?
-     ORDER BY stage != 'learning', stage = 'new', due_date, words.id LIMIT ?`,
+    `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE} AND due_date <= ?
+     ORDER BY stage != 'learning', stage = 'new', due_date, word_id LIMIT ?`,
     [today, limit],
   );
 }
 
 export function getSoonestDueWords(sql: SqlExecutor, limit: number): Promise<Word[]> {
-  return selectWords(sql, `WHERE ${IS_REVIEWABLE} ORDER BY due_date, word_id LIMIT ?`, [limit]);
+  return selectWords(
+    sql,
+    `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE} ORDER BY due_date, word_id LIMIT ?`,
+    [limit],
+  );
 }
 
 /** Words that are due, New or lapsed, most urgent first. */
@@ -103,9 +108,9 @@ export function getSuggestedWords(
 ): Promise<Word[]> {
   return selectWords(
     sql,
-    `WHERE ${IS_REVIEWABLE}
+    `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE}
        AND (due_date <= ?1 OR stage = 'new' OR (lapses > 0 AND stage = 'learning'))
-     ORDER BY due_date > ?1, lapses DESC, due_date, words.id LIMIT ?2`,
+     ORDER BY due_date > ?1, lapses DESC, due_date, word_id LIMIT ?2`,
     [today, limit],
   );
 }

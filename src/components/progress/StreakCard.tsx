@@ -35,7 +35,7 @@ export function StreakCard({ streak }: { streak: Streak }): ReactElement {
 
 function describeNextStep({ dayCount, includesToday }: Streak): string {
   if (includesToday) return "Today counts. See you tomorrow!";
-  return dayCount > 0 ? "One review today keeps it going" : "One review or lesson starts it";
+  return dayCount > 0 ? "One review today keeps it going" : "One review starts it";
 }
 
 const styles = StyleSheet.create({

@@ -26,7 +26,7 @@ export function ReminderPermissionBanner({ hasWords }: { hasWords: boolean }): R
   return (
     <Banner
       icon="bell-outline"
-      message="Words stay longer when you see them again at the right time. Can Earword remind you?"
+      message="You remember words longer when you see them again at the right time. Can Earword remind you?"
     >
       <Button label="No, thanks" variant="soft" isCompact onPress={declineOffer} />
       <Button label="Remind me" isCompact onPress={requestPermission} />
