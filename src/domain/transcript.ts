@@ -4,6 +4,7 @@ import type { LessonLine } from "@/api/types";
 const SEEK_TOLERANCE_SEC = 0.05;
 /** Later than this into a chapter, "previous" restarts it. */
 const CHAPTER_RESTART_THRESHOLD_SEC = 3;
+const ANSWER_FOLLOW_UP_LINE_COUNT = 2;
 
 export interface Chapter {
   startSec: number;
@@ -55,11 +56,15 @@ export function findRecallQuestion(lines: LessonLine[], lineIndex: number): Reca
   return { lines: lines.slice(startIndex, endIndex), answer };
 }
 
-/** True for an answer, and for the remark on its inflected form that can follow it. */
+/** True for an answer, and for the completed sentence or the remark that can follow it. */
 export function isAnswerLine(lines: LessonLine[], lineIndex: number): boolean {
-  const [line, previousLine] = [lines[lineIndex], lines[lineIndex - 1]];
-  if (line?.lineType !== "narration") return line?.lineType === "answer";
-  return previousLine?.lineType === "answer" && previousLine.wordId === line.wordId;
+  const line = lines[lineIndex];
+  if (line?.lineType !== "example" && line?.lineType !== "narration") {
+    return line?.lineType === "answer";
+  }
+  return lines
+    .slice(Math.max(0, lineIndex - ANSWER_FOLLOW_UP_LINE_COUNT), lineIndex)
+    .some(({ lineType, wordId }) => lineType === "answer" && wordId === line.wordId);
 }
 
 /** An open question counts as one line, so that repeating it includes its instruction. */

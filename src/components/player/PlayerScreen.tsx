@@ -71,12 +71,6 @@ export function PlayerScreen({ navigation, route }: ScreenProps<"Player">): Reac
   return (
     <View style={[styles.screen, screenStyle]}>
       {isFocused && <StatusBar style="light" />}
-      <Arcs
-        size={width * 0.7}
-        color={colors.onCover}
-        dotCount={lesson?.words.length ?? 0}
-        opacity={0.3}
-      />
       <PlayerHeader />
       {isFinished ? (
         <FinishSummary palette={palette} />
@@ -90,6 +84,12 @@ export function PlayerScreen({ navigation, route }: ScreenProps<"Player">): Reac
           <PlayerOptions lessonId={lessonId} palette={palette} />
         </>
       )}
+      <Arcs
+        size={width * 0.7}
+        color={colors.onCover}
+        dotCount={lesson?.words.length ?? 0}
+        opacity={0.25}
+      />
     </View>
   );
 }

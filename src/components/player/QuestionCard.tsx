@@ -8,7 +8,7 @@ import { findRecallQuestion } from "@/domain/transcript";
 import { usePlayback } from "@/hooks/usePlayback";
 import { selectLineIndex } from "@/services/playback/playbackState";
 import type { CoverPalette } from "@/theme/coverPalettes";
-import { radii, spacing } from "@/theme/tokens";
+import { radii, spacing, textVariants } from "@/theme/tokens";
 
 import { useIsCompact } from "./playerLayout";
 
@@ -19,12 +19,12 @@ export function QuestionCard({ palette }: { palette: CoverPalette }): ReactEleme
   if (!question) return null;
   const { answer } = question;
   return (
-    <ScrollView tabIndex={0}>
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <View style={[styles.card, { backgroundColor: palette.shade }]}>
-        <Text variant={isCompact ? "label" : "transcript"} color="onCover">
+        <Text variant={isCompact ? "label" : "heading"} color="onCover" isCentered>
           {question.lines.map((line) => line.text).join(" ")}
         </Text>
-        <Row gap="sm">
+        <Row gap="sm" style={styles.answerRow}>
           <Icon name={answer ? "check-circle" : "timer-sand"} size={20} color="onCoverMuted" />
           <Text
             variant={answer ? "word" : "caption"}
@@ -40,12 +40,14 @@ export function QuestionCard({ palette }: { palette: CoverPalette }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   card: {
-    gap: spacing.md,
-    marginHorizontal: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.lg,
-    borderRadius: radii.card,
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: spacing.lg,
+    padding: spacing.lg,
+    borderRadius: radii.sheet,
   },
-  answer: { flex: 1 },
+  answerRow: { minHeight: textVariants.word.lineHeight, justifyContent: "center" },
+  answer: { flexShrink: 1 },
 });

@@ -20,7 +20,7 @@ const FIXED_CONTENT_POSITION = { disabled: true };
 export function TranscriptList({ palette }: { palette: CoverPalette }): ReactElement {
   const { controls, store } = useServices().playback;
   const lines = usePlayback((state) => state.transcript.lines);
-  const [initialIndex] = useState(() => Math.max(0, selectLineIndex(store.getState()) - 1));
+  const [initialIndex] = useState(() => selectLineIndex(store.getState()) - 1);
   const listRef = useRef<FlashListRef<LessonLine>>(null);
   const { isFollowing, startFollowing, stopFollowing, handleLoad, handleScroll } =
     useTranscriptFollowing(listRef);
@@ -47,7 +47,7 @@ export function TranscriptList({ palette }: { palette: CoverPalette }): ReactEle
             onPress={playLine}
           />
         )}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={styles.content}

@@ -129,6 +129,7 @@ export class PlaybackService implements BackgroundService {
   private handleAudioEvent(event: AudioEvent): void {
     const { phase } = this.store.getState();
     if (event.type === "failed") {
+      if (phase === "ready") this.positionSaver.save();
       this.loader.handleFailure();
     } else if (event.type === "loaded") {
       if (this.loader.handleLoaded() && this.store.getState().isPlaying) this.controls.play();
