@@ -15,6 +15,8 @@ from earword.speech.text import sanitize_speech_text
 
 # A learner's longer example is played, but is too long to repeat in one pause.
 MAX_REPEATABLE_LENGTH = 130
+# Ten words with longer definitions would overrun five minutes if each were asked by its meaning.
+MAX_SHORT_PACE_CUE_LENGTH = 75
 
 
 @dataclass(frozen=True, eq=False)
@@ -127,7 +129,10 @@ class WordPlanner:
             return chain(gaps[:-1] if self._word.is_known else gaps, repeat(None))
         if not gaps:
             return repeat(definition, 3)
-        is_gap_first = self._word.is_known or self._variation % 2 == 1
+        is_definition_too_long = (
+            self._builder.pace is Pace.SHORT and len(definition) > MAX_SHORT_PACE_CUE_LENGTH
+        )
+        is_gap_first = self._word.is_known or is_definition_too_long or self._variation % 2 == 1
         first_cues = [gaps[0], definition] if is_gap_first else [definition, gaps[0]]
         # The final question is a second gap sentence where the recap restates the meaning.
         return iter([*first_cues, gaps[1] if self._has_recap_meaning() else definition])
