@@ -44,7 +44,7 @@ export function getLessonRecords(sql: SqlExecutor, lessonIds: string[]): Promise
 /** Newest first. `wordIds` leaves deleted words out; `words` still names all that are spoken. */
 export async function getLessons(sql: SqlExecutor, limit = NO_LIMIT): Promise<LessonRecord[]> {
   const statement =
-    "SELECT record FROM lessons WHERE NOT is_deleted ORDER BY created_at_ms DESC LIMIT ?";
+    "SELECT record FROM lessons WHERE NOT is_deleted ORDER BY created_at_ms DESC, id LIMIT ?";
   return omitDeletedWordIds(sql, await queryJsonColumn(sql, statement, [limit]));
 }
 
