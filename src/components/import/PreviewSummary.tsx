@@ -73,7 +73,8 @@ function describeCounts(preview: ImportPreview): string {
     duplicateCount > 0 && formatCount(duplicateCount, "duplicate"),
     skippedCount > 0 && `${formatNumber(skippedCount)} skipped`,
   ]
-    .filter(Boolean)
+    .filter((count) => count !== false)
+    .map((count) => count.replaceAll(" ", "\u00a0"))
     .join(" · ");
 }
 

@@ -9,7 +9,7 @@ import { Text } from "@/components/ui/Text";
 import { type Topic, TOPICS } from "@/data/topics";
 import { radii, spacing } from "@/theme/tokens";
 
-const ARCS_SIZE = 124;
+const ARCS_SIZE = 104;
 
 export function TopicBanner(props: { topic: Topic; savedCount: number }): ReactElement {
   const { topic, savedCount } = props;

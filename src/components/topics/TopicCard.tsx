@@ -19,14 +19,20 @@ interface TopicCardProps {
   topic: Topic;
   index: number;
   savedCount: number;
+  isFullWidth: boolean;
 }
 
-export const TopicCard = memo(function TopicCard({ topic, index, savedCount }: TopicCardProps) {
+export const TopicCard = memo(function TopicCard(props: TopicCardProps) {
+  const { topic, index, savedCount, isFullWidth } = props;
   const navigation = useNavigation();
   const { fill, content } = useTopicColors(index);
   return (
     <Touchable
-      style={[styles.card, { backgroundColor: fill }]}
+      style={[
+        styles.card,
+        isFullWidth ? styles.fullWidth : styles.halfWidth,
+        { backgroundColor: fill },
+      ]}
       onPress={() => navigation.navigate("TopicDetail", { topicId: topic.id })}
     >
       <Arcs size={ARCS_SIZE} color={content} dotCount={4 + (index % 4)} opacity={0.7} />
@@ -46,14 +52,16 @@ export const TopicCard = memo(function TopicCard({ topic, index, savedCount }: T
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
-    minHeight: CARD_HEIGHT,
+
     justifyContent: "flex-end",
     gap: spacing.sm,
     margin: spacing.md / 2,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.lg,
-    paddingTop: spacing.xxl * 2,
+
     borderRadius: radii.card,
     overflow: "hidden",
   },
+  fullWidth: { paddingTop: spacing.xxl },
+  halfWidth: { minHeight: CARD_HEIGHT, paddingTop: spacing.xxl * 2 },
 });

@@ -27,7 +27,12 @@ export function TopicsScreen(): ReactElement {
         keyExtractor={(topic) => topic.id}
         contentContainerStyle={styles.grid}
         renderItem={({ item, index }) => (
-          <TopicCard topic={item} index={index} savedCount={savedCounts?.[index] ?? 0} />
+          <TopicCard
+            topic={item}
+            index={index}
+            savedCount={savedCounts?.[index] ?? 0}
+            isFullWidth={columnCount === 1}
+          />
         )}
       />
     </Screen>

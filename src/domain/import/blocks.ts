@@ -8,6 +8,7 @@ export interface Block {
 }
 
 const CODE_FENCE = /^\s*(?:```|~~~)[\w ]*$/;
+const TABLE_ROW = /^\s*\|.*\|/;
 const TABLE_RULE = /^[\s|:+]*-[\s|:+-]*$/;
 
 /** Splits Markdown into fenced code, pipe tables and the text between them. */
@@ -22,9 +23,10 @@ export function splitBlocks(lines: SourceLine[]): Block[] {
       return;
     }
     const isTableLine =
-      /^\s*\|/.test(line.text) ||
+      TABLE_ROW.test(line.text) ||
       (line.text.includes("|") && (block?.type === "table" || isTableRule(lines[index + 1])));
-    const type = isInCode ? "code" : isTableLine ? "table" : "text";
+    const typeOutsideCode = isTableLine ? "table" : "text";
+    const type = isInCode ? "code" : typeOutsideCode;
     if (block?.type !== type) blocks.push((block = { type, lines: [] }));
     block.lines.push(line);
   });

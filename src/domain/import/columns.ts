@@ -1,5 +1,5 @@
 import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
-import { getLabelRole, isWordRole } from "./labels";
+import { getLabelRole, isWordRole, type LabelRole } from "./labels";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { Table, TableRow } from "./types";
 
@@ -8,6 +8,8 @@ const MAX_COLUMN_COUNT = 30;
 const EARLIER_COLUMN_RATIO = 0.65;
 /** Added to the row count, so that two or three unusual words cannot mark a column as foreign. */
 const FOREIGN_RATIO_SMOOTHING = 3;
+/** A column of phrases is more likely to hold definitions than a column of single words. */
+const PHRASE_PENALTY = 0.3;
 
 /** Spellings that are common in other Latin-script languages and rare in English. */
 const FOREIGN_SPELLING =
@@ -37,7 +39,7 @@ export function sampleColumn({ rows }: TableContent, columnIndex: number): strin
 export function findNoteColumnIndex(table: Table, wordColumnIndex: number): number | null {
   const indexes = getColumnIndexes(table);
   const candidates = [...indexes.slice(wordColumnIndex + 1), ...indexes.slice(0, wordColumnIndex)];
-  const getRole = (index: number): unknown => getLabelRole(table.header[index] ?? "");
+  const getRole = (index: number): LabelRole | null => getLabelRole(table.header[index] ?? "");
   return (
     candidates.find((index) => getRole(index) === "meaning") ??
     candidates.find((index) => getRole(index) !== "metadata" && isTextColumn(table, index)) ??
@@ -68,9 +70,9 @@ function scoreWordColumn(cells: string[]): number {
     (word) => word.length > 1 && isWord(word) && !isGrammarLabel(word),
   );
   const foreignCount = words.filter((word) => FOREIGN_SPELLING.test(word)).length;
-  const longPhraseRatio = getMatchRatio(words, (word) => word.split(" ").length > 2);
+  const phraseRatio = getMatchRatio(words, (word) => word.includes(" "));
   const foreignRatio = foreignCount / (words.length + FOREIGN_RATIO_SMOOTHING);
-  return words.length * (1 - foreignRatio) * (1 - longPhraseRatio / 2);
+  return words.length * (1 - foreignRatio) * (1 - phraseRatio * PHRASE_PENALTY);
 }
 
 function hasOnlyForeignScript(cell: string): boolean {

@@ -6,6 +6,8 @@ import type { TableRow, WordFile } from "./types";
 
 const MIN_WORD_CELL_RATIO = 0.7;
 const MIN_ITEMS_PER_LINE = 3;
+/** Lower than MIN_ITEMS_PER_LINE, because the last line may be short. */
+const MIN_MEAN_ITEMS_PER_LINE = 2.5;
 
 /** Returns null unless every cell is an entry, as in "resilient, candid, leverage". */
 export function readCommaList(rows: TableRow[]): WordFile | null {
@@ -28,7 +30,7 @@ function isCommaList(rows: TableRow[]): boolean {
   if (rows.length === 1) return cells.length >= MIN_ITEMS_PER_LINE || cells.every(isSingleToken);
   return (
     isTyped &&
-    cells.length / rows.length > MIN_ITEMS_PER_LINE - 0.6 &&
+    cells.length / rows.length >= MIN_MEAN_ITEMS_PER_LINE &&
     getMatchRatio(cells, isSingleToken) >= MIN_WORD_CELL_RATIO
   );
 }

@@ -1,6 +1,6 @@
 import Papa from "papaparse";
 
-import { LIST_MARKER, MEANING_SEPARATOR } from "./entryText";
+import { hasMeaningSeparator, LIST_MARKER } from "./entryText";
 import { unescapeFormula } from "./formulaEscaping";
 import { findHeaderIndex, getFilledCells } from "./headerRow";
 import { stripMarkup } from "./markup";
@@ -73,6 +73,6 @@ function findFirstSeparator(line: string): string | null {
   if (LIST_MARKER.test(line.trim())) return null;
   const text = stripMarkup(line).replace(/^"[^"]*"|\([^()]*\)/g, "_");
   const delimiterIndex = text.search(/[;,|]/);
-  const meaningIndex = text.slice(0, delimiterIndex).trimEnd().search(MEANING_SEPARATOR);
-  return delimiterIndex >= 0 && meaningIndex < 0 ? text.charAt(delimiterIndex) : null;
+  if (delimiterIndex < 0 || hasMeaningSeparator(text.slice(0, delimiterIndex).trim())) return null;
+  return text.charAt(delimiterIndex);
 }

@@ -3,7 +3,7 @@ import { REPLACEMENT_CHARACTER } from "./decoding";
 import { stripMarkup } from "./markup";
 import type { SkipReason } from "./types";
 
-export interface EntryText {
+interface EntryText {
   word: string;
   meaning: string;
 }
@@ -11,11 +11,13 @@ export interface EntryText {
 /** The meaning must start within this many characters, which bounds the cost of a long line. */
 const MAX_HEAD_LENGTH = 160;
 
+/** The first group captures a number or a letter; other markers are bullets. */
 export const LIST_MARKER =
   /^(?:(\(?\d{1,6}(?:\.\d{1,3})*(?:[.):、]| ?[-–] |\s)|\(?[a-z]\)|[a-z]\.\s)|[-*+–—>]\s|[•◦▪‣·●○■□☐☑✓✔➤→\uf0b7])\s*(?:\[[ xX]\]\s*)?/;
 
-export const MEANING_SEPARATOR =
-  /\s*(?:=>|-+>|[→⇒=|\t\n：—]|::?)\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?=[^\P{L}\p{Script=Latin}])/u;
+/** Punctuation, aligned spaces, or a change from Latin letters to another script. */
+const MEANING_SEPARATOR =
+  /\s*(?:=>|-+>|[→⇒=|\t\n：—]|::?)\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|(?<=[A-Za-z._])(?:\s(?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
 
 const PART_OF_SPEECH =
   "(?:n|v|vt|vi|adj|adv|prep|conj|pron|det|phr|phr\\.? ?v|noun|verb|adjective|adverb|preposition|conjunction|pronoun|phrasal verb|idiom|phrase)";
@@ -42,6 +44,10 @@ export function splitEntry(source: string): EntryText {
   const meaning = text.slice(separator.index + separator[0].length).trim();
   const head = removeAnnotations(text.slice(0, separator.index));
   return { word: head.word, meaning: meaning || head.meaning };
+}
+
+export function hasMeaningSeparator(text: string): boolean {
+  return MEANING_SEPARATOR.test(text.slice(0, MAX_HEAD_LENGTH));
 }
 
 /** Returns null when `word` can be offered. */

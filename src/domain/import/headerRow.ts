@@ -1,5 +1,5 @@
 import { buildTable } from "./columns";
-import { getLabelRole, isTitle, isWordRole } from "./labels";
+import { getLabelRole, isTitle, isWordLabel, isWordRole } from "./labels";
 import { getMatchRatio } from "./sampling";
 import type { SkippedRow, TableRow, WordFile } from "./types";
 
@@ -43,11 +43,10 @@ export function getFilledCells(row: TableRow): string[] {
   return row.cells.map((cell) => cell.trim()).filter((cell) => cell !== "");
 }
 
-/** "term" may be a learner's word, but then the cell beside it reads like a definition. */
+/** "Term" may be a learner's word, but then the cell beside it reads like a definition. */
 function hasWordLabel(cells: string[]): boolean {
   const isShort = (cell: string): boolean => cell.split(" ").length <= 3;
-  const isWordLabel = (cell: string): boolean =>
-    isWordRole(getLabelRole(cell)) && /^(?:words?$|[^a-z])/.test(cell);
+
   return cells.some(isWordLabel) && cells.every(isShort);
 }
 

@@ -1,6 +1,6 @@
 import { buildTable } from "./columns";
 import { getLabelRole, isWordRole } from "./labels";
-import { SAMPLE_SIZE } from "./sampling";
+import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import { type WordFile, WordFileError } from "./types";
 
 type JsonObject = Record<string, unknown>;
@@ -20,7 +20,7 @@ export function readJson(text: string): WordFile | null {
     const leadingCells = Array<string>(wordKeyIndex).fill("");
     const values = isObject(item)
       ? header.map((key) => item[key])
-      : leadingCells.concat(item as []);
+      : [...leadingCells, ...[item].flat()];
     return { lineNumber: index + 1, cells: values.map(formatValue) };
   });
   return { tables: [buildTable(header, rows)], skippedRows: [] };
@@ -39,12 +39,15 @@ function parseJson(text: string): unknown {
 function collectItems(value: unknown, depth: number): unknown[] {
   if (depth > MAX_DEPTH) return [];
   if (Array.isArray(value)) {
-    return value.flatMap((item) => (isObject(item) ? collectItems(item, depth + 1) : [item]));
+    return value.flatMap((item) =>
+      isObject(item) && !hasWordField(item) ? collectItems(item, depth + 1) : [item],
+    );
   }
   if (!isObject(value)) return [];
   const entries = Object.entries(value);
-  const isRecord = entries.length <= MAX_KEY_COUNT && entries.some(isWordField);
-  if (isRecord) return [value];
+  // In {"term": "a period", "candid": "honest"} the keys are the words themselves.
+  const labelRatio = getMatchRatio(entries, ([key]) => getLabelRole(key) !== null);
+  if (labelRatio > 0.5 && hasWordField(value)) return [value];
 
   const lists = entries.filter(([key, child]) => isWordList(key, child));
   const labelledLists = lists.filter(([key]) => isWordRole(getLabelRole(key)));
@@ -52,14 +55,14 @@ function collectItems(value: unknown, depth: number): unknown[] {
     const selectedLists = labelledLists.length > 0 ? labelledLists : lists;
     return selectedLists.flatMap(([, child]) => collectItems(child, depth + 1));
   }
-  if (depth > 0 && entries.some(([key]) => getLabelRole(key) !== null) && entries.length < 6) {
-    return [value];
-  }
+  if (depth > 0 && labelRatio >= 0.5) return [value];
   return entries.map(([word, child]) => (isObject(child) ? { word, ...child } : [word, child]));
 }
 
-function isWordField([key, value]: [string, unknown]): boolean {
-  return typeof value === "string" && isWordRole(getLabelRole(key));
+function hasWordField(object: JsonObject): boolean {
+  return Object.keys(object).some(
+    (key) => typeof object[key] === "string" && isWordRole(getLabelRole(key)),
+  );
 }
 
 function isWordList(key: string, value: unknown): boolean {

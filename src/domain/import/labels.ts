@@ -46,6 +46,7 @@ const LABEL_MODIFIER = /^(?:my|the|new|key|target|simple|short|sample|common|in|
 
 const TITLE =
   /^(?:(?:\S+ ){1,3}(?:vocabulary|vocab|words|phrases|idioms|verbs|terms|(?:word ?)?list)|(?:vocabulary|words|phrases) (?:for|from|to|about|of|I) .+|nouns|verbs|adjectives|adverbs|idioms|phrases|(?:unit|lesson|chapter|week|day|part|list|level) [a-c]?\d.*)$/i;
+/** Phrases such as "in other words" and "bucket list" match TITLE. */
 const IDIOM_LIKE_TITLE =
   /^(?:in other|for|at a|lost|eat|mince|have|to|famous|bucket|short|waiting|wish|to-do|shopping|mailing|come|on|in)\b/i;
 
@@ -67,6 +68,11 @@ export function getLabelRole(text: string): LabelRole | null {
 
 export function isWordRole(role: LabelRole | null): boolean {
   return role === "english" || role === "word";
+}
+
+/** True for a lone header such as "word" or "Term". In lowercase, "term" is a learner's word. */
+export function isWordLabel(text: string): boolean {
+  return isWordRole(getLabelRole(text)) && /^(?:words?$|[^a-z])/.test(text);
 }
 
 /** True for "My work vocabulary", "Phrasal verbs" and "Unit 3". */

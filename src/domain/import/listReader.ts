@@ -1,120 +1,79 @@
 import { buildTable } from "./columns";
-import { isWord, LIST_MARKER } from "./entryText";
-import { getLabelRole, isTitle, isWordRole } from "./labels";
-import { stripMarkup } from "./markup";
-import { buildOutline, type OutlineNode } from "./outline";
+import { isWord } from "./entryText";
+import { getLabelRole, isTitle, isWordLabel } from "./labels";
+import { buildOutline } from "./outline";
+import { buildSkippedRow, collectEntries, isChatLine } from "./outlineEntries";
 import { getMatchRatio } from "./sampling";
-import type { SkippedRow, SkipReason, SourceLine, TableRow, WordFile } from "./types";
+import type { OutlineNode, SkipReason, SourceLine, TableRow, WordFile } from "./types";
 
-const CHAT_PHRASE =
-  /^(?:sure|certainly|of course|absolutely|okay|great|here (?:is|are|you go|it is)|here's|let me know|hope (?:this|that|these)|good luck|happy (?:learning|studying)|enjoy|note|tip)\b/i;
+const MIN_INLINE_WORD_COUNT = 3;
 
-/**
- * Reads typed notes and chat answers. `hasTable` is true for the text around a table or a code
- * block, where a line without a list marker or a meaning is never a word.
- */
+interface ListLayout {
+  /** The lines surround a table or a code block. */
+  hasTable: boolean;
+  /** Most entries have a list marker or a meaning. */
+  isStructured: boolean;
+  /** A blank line sets the first entry apart, and no other. */
+  isFirstEntrySeparate: boolean;
+}
+
+/** Reads typed notes and chat answers. `hasTable` is true for the text around a table. */
 export function readList(lines: SourceLine[], hasTable: boolean): WordFile {
-  const entries: OutlineNode[] = [];
-  const skippedRows: SkippedRow[] = [];
-  const skip = ({ lineNumber, text }: OutlineNode, reason: SkipReason): void =>
-    void skippedRows.push({ lineNumber, text, reason });
-
-  function skipDetails(node: OutlineNode, noteNode?: OutlineNode): void {
-    for (const child of node.children) {
-      if (isSiblingEntry(child, node)) {
-        visitNode(child);
-      } else {
-        if (child !== noteNode) skip(child, "detail");
-        skipDetails(child);
-      }
-    }
-  }
-
-  function visitNode(node: OutlineNode): void {
-    if (node.labelRole) return skip(node, "detail");
-    if (isGroup(node)) {
-      skip(node, isChatLine(node) ? "prose" : "heading");
-      return node.children.forEach(visitNode);
-    }
-    const noteNode = node.meaning === "" ? findNoteNode(node) : undefined;
-    entries.push(noteNode ? { ...node, meaning: getNoteText(noteNode) } : node);
-    skipDetails(node, noteNode);
-  }
-
-  buildOutline(lines).forEach(visitNode);
-
-  const isStructured = (node: OutlineNode): boolean =>
-    node.style !== "plain" || node.meaning !== "";
-  const isStructuredList = hasTable || getMatchRatio(entries, isStructured) > 0.6;
+  const { entries, skippedRows } = collectEntries(buildOutline(lines));
+  const layout: ListLayout = {
+    hasTable,
+    isStructured: getMatchRatio(entries, isStructured) > 0.6,
+    isFirstEntrySeparate:
+      entries[1]?.isAfterBlankLine === true && entries[2]?.isAfterBlankLine === false,
+  };
   const rows: TableRow[] = [];
   entries.forEach((node, index) => {
-    const startsParagraph = index === 0 || node.isAfterBlankLine;
-    const isOutsideList = !isStructured(node) && startsParagraph && isStructuredList;
-    const isHeader = index === 0 && isHeaderLine(node);
-    if (isHeader && /^\S+$/.test(node.text)) return;
-    if (isChatLine(node) && startsParagraph) skip(node, "prose");
-    else if (isOutsideList && (hasTable || /^\P{Ll}/u.test(node.text))) skip(node, getReason(node));
-    else if (isHeader || (startsParagraph && isTitleLine(node))) skip(node, "heading");
-    else rows.push({ lineNumber: node.lineNumber, cells: [node.word, node.meaning] });
+    if (index === 0 && isHeaderLine(node)) return;
+    const { lineNumber } = node;
+    const inlineWords = splitInlineWords(node);
+    const reason = findNonEntryReason(node, index, layout);
+    if (inlineWords) inlineWords.forEach((word) => rows.push({ lineNumber, cells: [word] }));
+    else if (reason) skippedRows.push(buildSkippedRow(node, reason));
+    else rows.push({ lineNumber, cells: [node.word, node.meaning] });
   });
   return { tables: [buildTable([], rows)], skippedRows };
 }
 
-/** True for a heading or an introduction, as opposed to a word with details below it. */
-function isGroup(node: OutlineNode): boolean {
-  const { children, meaning, style, text, word } = node;
-  if (style === "plain" && /:\**$/.test(text) && !children[0]?.labelRole) return true;
-  if (children.length === 0) return style === "heading" && (meaning === "" || isTitle(word));
-  if (!isWord(word)) return style === "heading" || style === "plain" || hasEntries(node);
-  if (children.some((child) => child.labelRole === "meaning")) return false;
-  if (style === "heading" && (isTitle(word) || text.startsWith("# "))) return true;
-  return (meaning === "" || style === "heading" || isChatLine(node)) && hasEntries(node);
+/** Recognises titles and remarks that are short enough to pass as words. */
+function findNonEntryReason(
+  node: OutlineNode,
+  index: number,
+  layout: ListLayout,
+): SkipReason | null {
+  const startsParagraph = index === 0 || node.isAfterBlankLine;
+  if (node.style !== "plain" || !startsParagraph) return null;
+  if (isChatLine(node)) return "prose";
+  if (isTitle(node.word)) return "heading";
+  if (isStructured(node)) return null;
+
+  const isCapitalized = /^\P{Ll}/u.test(node.text);
+  const isSeparateTitle = index === 0 && layout.isFirstEntrySeparate;
+  const isOutsideList =
+    layout.hasTable || (isCapitalized && (layout.isStructured || isSeparateTitle));
+  if (!isOutsideList) return null;
+  return isWord(node.word) ? "heading" : "prose";
 }
 
-function hasEntries({ children, style }: OutlineNode): boolean {
-  const entries = children.filter((child) => !child.labelRole && isWord(child.word));
-  const hasDescribedEntry = entries.some(
-    (entry) => entry.meaning !== "" || (entry.children.length > 0 && entry.style !== "plain"),
-  );
-  if (style === "heading" && entries.some((entry) => entry.children.length > 0)) return true;
-  return hasDescribedEntry || (entries.length >= 2 && entries.length > children.length / 2);
+/** Returns the words of "candid, blunt, thrive" or of "Verbs: thrive, dread, imply", or null. */
+function splitInlineWords(node: OutlineNode): string[] | null {
+  if (isChatLine(node) || (node.meaning !== "" && !isTitle(node.word))) return null;
+  const words = (node.meaning || node.word)
+    .replace(/\.$/, "")
+    .split(/[,;]/)
+    .map((word) => word.trim());
+  return words.length >= MIN_INLINE_WORD_COUNT && words.every(isWord) ? words : null;
 }
 
-/** In a list that mixes markers, "- blunt: direct" below "1. candid: honest" is not a detail. */
-function isSiblingEntry(child: OutlineNode, parent: OutlineNode): boolean {
-  const hasSameIndent = child.rank - parent.rank <= 2 && parent.style !== "heading";
-  return hasSameIndent && !child.labelRole && child.meaning !== "" && isWord(child.word);
-}
-
-function findNoteNode(node: OutlineNode): OutlineNode | undefined {
-  const details = node.children.filter((child) => !isSiblingEntry(child, node));
-  return (
-    details.find((child) => child.labelRole === "meaning") ??
-    details.find((child) => !child.labelRole && child.word !== "")
-  );
-}
-
-function getNoteText(node: OutlineNode): string {
-  return node.labelRole ? node.meaning : stripMarkup(node.text.replace(LIST_MARKER, ""));
-}
-
-function isChatLine({ style, text, word }: OutlineNode): boolean {
-  const isCapitalizedSentence = /^\P{Ll}.*[!:]/u.test(text) || word.includes(" ");
-  return (
-    style === "plain" && isCapitalizedSentence && CHAT_PHRASE.test(word) && /^\p{Lu}/u.test(word)
-  );
+function isStructured(node: OutlineNode): boolean {
+  return node.style !== "plain" || node.meaning !== "";
 }
 
 function isHeaderLine({ meaning, style, word }: OutlineNode): boolean {
-  const hasMeaningLabel = getLabelRole(meaning) === "meaning";
-  const isLabel = meaning === "" ? /^(?:words?$|[^a-z])/.test(word) : hasMeaningLabel;
-  return style === "plain" && isLabel && isWordRole(getLabelRole(word));
-}
-
-function isTitleLine({ style, word }: OutlineNode): boolean {
-  return style === "plain" && isTitle(word);
-}
-
-function getReason(node: OutlineNode): SkipReason {
-  return isWord(node.word) ? "heading" : "prose";
+  const hasNoData = meaning === "" || getLabelRole(meaning) === "meaning";
+  return style === "plain" && hasNoData && isWordLabel(word);
 }

@@ -1,24 +1,13 @@
-import { type EntryText, isWord, LIST_MARKER, splitEntry } from "./entryText";
-import { getLabelRole, isWordRole, type LabelRole } from "./labels";
-import { getMatchRatio } from "./sampling";
-import type { SourceLine } from "./types";
-
-export type LineStyle = "heading" | "plain" | "numbered" | "bulleted";
-
-export interface OutlineNode extends SourceLine, EntryText {
-  style: LineStyle;
-  /** A line is nested below the nearest earlier line with a lower rank. */
-  rank: number;
-  /** Set for a line such as "Example: ...", whose `meaning` then holds the labelled text. */
-  labelRole: LabelRole | null;
-  isAfterBlankLine: boolean;
-  children: OutlineNode[];
-}
+import { findDefinitionLines } from "./definitionLines";
+import { LIST_MARKER, splitEntry } from "./entryText";
+import { getLabelRole, isWordRole } from "./labels";
+import type { OutlineNode, SourceLine } from "./types";
 
 const STYLE_RANKS = { plain: 10, numbered: 11, bulleted: 12 };
 const RANKS_PER_INDENT = 10;
-const DETAIL_RANK = Number.MAX_SAFE_INTEGER;
+export const DETAIL_RANK = Number.MAX_SAFE_INTEGER;
 const HEADING_MARKER = /^(#{1,6})\s+/;
+const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
 const RULE_LINE = /^[\s\-=*_~]*$/;
 const DETAIL_LABEL =
   /^(?:meaning|definition|translation|explanation|examples?|ex|e\.g|synonyms?|antonyms?|collocations?|pronunciation|ipa|part of speech)\b/i;
@@ -28,12 +17,21 @@ export function buildOutline(lines: SourceLine[]): OutlineNode[] {
   const nodes: OutlineNode[] = [];
   let isAfterBlankLine = false;
   for (const line of lines) {
+    const previousNode = nodes.at(-1);
+    if (
+      UNDERLINE.test(line.text) &&
+      previousNode &&
+      !isAfterBlankLine &&
+      canBeUnderlined(previousNode, nodes.length - 1)
+    ) {
+      Object.assign(previousNode, { style: "heading", rank: 1 });
+    }
     const isBlank = RULE_LINE.test(line.text);
     if (!isBlank) nodes.push(parseLine(line, isAfterBlankLine));
     isAfterBlankLine = isBlank;
   }
   resolveLabels(nodes);
-  rankDefinitionLines(nodes);
+  for (const node of findDefinitionLines(nodes)) node.rank = DETAIL_RANK;
 
   const roots: OutlineNode[] = [];
   const ancestors: OutlineNode[] = [];
@@ -76,7 +74,7 @@ function resolveLabels(nodes: OutlineNode[]): void {
   }
   for (const node of nodes) {
     if (!node.labelRole) continue;
-    const isRecurring = (labelCounts.get(node.word) ?? 0) > 1 || /^word\b/i.test(node.word);
+    const isRecurring = (labelCounts.get(node.word) ?? 0) > 1 || /^words?$/i.test(node.word);
     if (isRecurring && isWordRole(node.labelRole) && !DETAIL_LABEL.test(node.word)) {
       Object.assign(node, splitEntry(node.meaning), { labelRole: null });
     } else if (isRecurring || DETAIL_LABEL.test(node.word)) {
@@ -87,26 +85,12 @@ function resolveLabels(nodes: OutlineNode[]): void {
   }
 }
 
-/** Nests unindented lines that describe the word above them. */
-function rankDefinitionLines(nodes: OutlineNode[]): void {
-  const isPlainWord = (node: OutlineNode): boolean => isWord(node.word) && node.meaning === "";
-  const secondLines = nodes.filter((_node, index) => index % 2 === 1);
-  const firstLines = nodes.filter((_node, index) => index % 2 === 0);
-  const isAlternating =
-    secondLines.length >= 2 &&
-    getMatchRatio(firstLines, isPlainWord) >= 0.9 &&
-    getMatchRatio(secondLines, (node) => node.style === "plain" && !node.isAfterBlankLine) === 1 &&
-    (getMatchRatio(secondLines, (node) => !isWord(node.word)) > 0.5 ||
-      getMatchRatio(firstLines.slice(1), (node) => node.isAfterBlankLine) === 1 ||
-      getMatchRatio(secondLines, (node) => node.word.split(" ").length > 2) > 0.5);
-
-  nodes.forEach((node, index) => {
-    const previousNode = nodes[index - 1];
-    if (node.style !== "plain" || node.isAfterBlankLine || !previousNode) return;
-    const isInsideNumberedItem = previousNode.style === "numbered" && node.meaning === "";
-    const continuesDetail = previousNode.rank === DETAIL_RANK && !isWord(node.word);
-    if (isInsideNumberedItem || continuesDetail || (isAlternating && index % 2 === 1)) {
-      node.rank = DETAIL_RANK;
-    }
-  });
+/** A rule below the last word of a group is a divider, not an underline. */
+function canBeUnderlined(node: OutlineNode, index: number): boolean {
+  return (
+    node.style === "plain" &&
+    node.meaning === "" &&
+    (index === 0 || node.isAfterBlankLine) &&
+    /^\P{Ll}/u.test(node.text)
+  );
 }

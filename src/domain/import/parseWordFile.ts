@@ -5,13 +5,18 @@ import { assertImportable, decodeFile } from "./decoding";
 import { findDelimiter, joinOverflowCells, parseRows } from "./delimitedRows";
 import { readRowsWithHeader } from "./headerRow";
 import { readJson } from "./jsonReader";
+import { getLabelRole, isWordRole } from "./labels";
 import { readList } from "./listReader";
 import { type SourceLine, type WordFile, WordFileError } from "./types";
 
+const MAX_HEADER_CELL_COUNT = 30;
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
+/** The metadata that note-taking apps put at the top of a Markdown file. */
+const FRONT_MATTER =
+  /^---\r?\n(?:.*\r?\n){0,10}?(?:title|tags|date|created|aliases):(?:.*\r?\n){1,20}?---/;
 const EXCEL_DIRECTIVE = /^"?sep=([,;\t|])/;
 /** Quizlet's custom export puts all cards on one line: "term,definition;term,definition". */
-const SINGLE_LINE_CARDS = /^(?:[^;,\t\n]+[,\t][^;\n]+;){2}[^\n]*\s*$/;
+const SINGLE_LINE_CARDS = /^(?![[{"])(?:[^;,\t\n\r]+[,\t][^;\n\r]+;){2}.*$/;
 
 /** Throws a WordFileError when the file cannot be read or has no content. */
 export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
@@ -19,7 +24,8 @@ export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
   const text = decodeFile(bytes);
   if (text.trim() === "") throw new WordFileError("no_words");
   const lines = text
-    .split(SINGLE_LINE_CARDS.test(text) ? ";" : LINE_BREAK)
+    .replace(FRONT_MATTER, (frontMatter) => frontMatter.replace(/.+/g, ""))
+    .split(SINGLE_LINE_CARDS.test(text.trim()) ? ";" : LINE_BREAK)
     .map((line, index) => ({ lineNumber: index + 1, text: line }));
   return readLines(lines);
 }
@@ -36,9 +42,10 @@ function readLines(lines: SourceLine[]): WordFile {
   };
 }
 
-/** A quoted cell may hold lines that look like Markdown. */
+/** The cells of a spreadsheet may hold lines that look like Markdown. */
 function isSpreadsheet(lines: SourceLine[]): boolean {
-  return /^"[^"]*"[,;\t]/.test(lines[0]?.text ?? "");
+  const cells = lines[0]?.text.split(/[,;\t]/, MAX_HEADER_CELL_COUNT) ?? [];
+  return cells.length > 1 && cells.some((cell) => isWordRole(getLabelRole(cell)));
 }
 
 function readBlock({ type, lines }: Block): WordFile {

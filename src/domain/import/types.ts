@@ -1,4 +1,5 @@
 import type { WordViolation } from "../wordText";
+import type { LabelRole } from "./labels";
 
 export type FileErrorCode =
   "too_large" | "workbook" | "pdf" | "document" | "unreadable" | "invalid_json" | "no_words";
@@ -33,6 +34,18 @@ export interface WordFile {
   tables: Table[];
   /** The lines outside the tables. */
   skippedRows: SkippedRow[];
+}
+
+export interface OutlineNode extends SourceLine {
+  word: string;
+  meaning: string;
+  style: "heading" | "plain" | "numbered" | "bulleted";
+  /** A line is nested below the nearest earlier line with a lower rank. */
+  rank: number;
+  /** Set for a line such as "Example: ...", whose `meaning` then holds the labelled text. */
+  labelRole: LabelRole | null;
+  isAfterBlankLine: boolean;
+  children: OutlineNode[];
 }
 
 export interface ImportedWord {
