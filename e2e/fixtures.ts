@@ -2,15 +2,17 @@ import { randomUUID } from "node:crypto";
 
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
-/** Fails a test whose page logs a warning or an error, other than a failed request. */
+/** Chromium's own notices of failed requests and of software rendering. */
+const BROWSER_NOTICE_PATTERN = /^Failed to load resource|^WebSocket|GL Driver Message/;
+
+/** Fails a test in which the app logs a warning or an error. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.message));
     page.on("console", (message) => {
       const isProblem = ["warning", "error"].includes(message.type());
-      const isFailedRequest = /Failed to load resource|WebSocket/.test(message.text());
-      if (isProblem && !isFailedRequest) problems.push(message.text());
+      if (isProblem && !BROWSER_NOTICE_PATTERN.test(message.text())) problems.push(message.text());
     });
     await runTest(page);
     expect(problems).toEqual([]);
