@@ -32,9 +32,9 @@ export function useTranscriptFollowing(
 
   const scrollToCurrentLine = useCallback(
     (animated: boolean) => {
-      const index = selectLineIndex(store.getState());
       programmaticScrollAtMs.current = Date.now();
-      void listRef.current?.scrollToIndex({ index, animated, viewPosition: VIEW_POSITION });
+      if (listRef.current)
+        scrollToLine(listRef.current, selectLineIndex(store.getState()), animated);
     },
     [listRef, store],
   );
@@ -71,4 +71,16 @@ export function useTranscriptFollowing(
       if (elapsedMs > SCROLL_ANIMATION_TIMEOUT_MS) stopFollowing();
     },
   };
+}
+
+function scrollToLine(list: FlashListRef<LessonLine>, index: number, animated: boolean): void {
+  const { startIndex, endIndex } = list.computeVisibleIndices();
+  const layout = list.getLayout(index);
+  if (layout && index >= startIndex && index <= endIndex) {
+    // scrollToIndex renders five intermediate windows, which a measured line does not need.
+    const offset = layout.y - (list.getWindowSize().height - layout.height) * VIEW_POSITION;
+    list.scrollToOffset({ offset: Math.max(0, offset + list.getFirstItemOffset()), animated });
+  } else {
+    void list.scrollToIndex({ index, animated, viewPosition: VIEW_POSITION });
+  }
 }
