@@ -1,11 +1,17 @@
 import type { LessonRecord } from "@/api/types";
+import { findLessonInProgress } from "@/domain/listening";
 import { getReadyLessonIds } from "@/storage/downloadRepository";
 import { getLesson, getLessons } from "@/storage/lessonRepository";
 
 import { useLocalQuery } from "./useLocalQuery";
 
-export function useLessons(): LessonRecord[] | undefined {
-  return useLocalQuery(["lessons", "words"], ["lessons"], getLessons);
+/** Reads every lesson, so it does not rerun after writes to words: `wordIds` may be outdated. */
+export function useLessonInProgress(): LessonRecord | null | undefined {
+  return useLocalQuery(
+    ["lessons"],
+    ["lessonInProgress"],
+    async (sql) => findLessonInProgress(await getLessons(sql)) ?? null,
+  );
 }
 
 export function useLatestLessons(limit: number): LessonRecord[] | undefined {

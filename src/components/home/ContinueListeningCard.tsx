@@ -10,8 +10,7 @@ import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import { formatSeconds } from "@/domain/formatting";
-import { findLessonInProgress } from "@/domain/listening";
-import { useLessons } from "@/hooks/useLessons";
+import { useLessonInProgress } from "@/hooks/useLessons";
 import { usePlayback } from "@/hooks/usePlayback";
 import { selectNowPlaying } from "@/services/playback/playbackState";
 import { getCoverPalette } from "@/theme/coverPalettes";
@@ -21,7 +20,7 @@ import { useColors } from "@/theme/useTheme";
 export function ContinueListeningCard(): ReactElement | null {
   const colors = useColors();
   const navigation = useNavigation();
-  const lesson = findLessonInProgress(useLessons() ?? []);
+  const lesson = useLessonInProgress();
   const playingTitle = usePlayback((state) =>
     state.lessonId === lesson?.id ? selectNowPlaying(state)?.title : undefined,
   );
