@@ -76,12 +76,14 @@ async function tourListening(page: Page, visit: VisitScreen) {
   await visit("player");
   await getButton(page, "Pause").click();
   await getButton(page, "Close player").click();
-  await visit("lessons");
 
-  await getButton(page, /^(Create|New) lesson/).click();
+  await getButton(page, "Create lesson").click();
   await getButton(page, "Add all").click();
   await visit("create-lesson");
-  await getButton(page, "Close").click();
+  await page.getByRole("radio", { name: /^5/ }).click();
+  await getButton(page, "Generate").click();
+  await expect(page.getByText(/^Generating/).last()).toBeVisible();
+  await visit("lessons");
 }
 
 async function tourHome(page: Page, visit: VisitScreen) {

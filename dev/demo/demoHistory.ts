@@ -7,7 +7,7 @@ import { applyReviewEvent, createSchedule, isDue, type ReviewEvent } from "@/dom
 import { createWordId } from "@/domain/wordText";
 import { buildAddEventOperation } from "@/services/sync/operations";
 
-const WORDS_PER_TOPIC = [18, 16, 14, 20, 8, 12];
+const WORDS_PER_TOPIC = [18, 16, 14, 20, 3, 12];
 const HISTORY_DAY_COUNT = 96;
 const NEW_WORD_COUNT = 6;
 const FORGOT_FREQUENCY = 13;

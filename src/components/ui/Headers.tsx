@@ -56,7 +56,7 @@ export function SectionHeader({ title, action }: HeaderProps): ReactElement {
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
-      {action}
+      <View style={styles.sectionAction}>{action}</View>
     </Row>
   );
 }
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
   },
   stackHeader: { justifyContent: "space-between", padding: spacing.xs },
   title: { flex: 1 },
+  // A button keeps its touch target without making the header taller than its title.
+  sectionAction: { marginVertical: -spacing.sm },
   side: { minWidth: sizes.cover },
   action: { alignItems: "flex-end", paddingRight: spacing.md },
 });
