@@ -68,7 +68,7 @@ def create_app(settings: ServerSettings, adapters: ApiAdapters) -> FastAPI:
     async def provide_state(_app: FastAPI) -> AsyncIterator[dict[str, AppState]]:
         redact_access_log()
         engine = create_database_engine(settings)
-        revision_listener = RevisionListener(engine.url)
+        revision_listener = RevisionListener(settings.database_url)
         listener_task = asyncio.create_task(revision_listener.listen())
         yield {
             "app_state": AppState(

@@ -2,15 +2,13 @@
 
 from celery import Celery
 from kombu import Queue
-from kombu.transport.sqlalchemy import Transport as SqlTransport
 from sqlalchemy import text
 from sqlalchemy.orm import Session
 
-from earword.database import CONNECT_TIMEOUT_SEC, parse_database_url
+from earword.database import CONNECT_TIMEOUT_SEC, format_libpq_url
 from earword.settings import DatabaseSettings
 
 TASK_QUEUE_NAME = "earword"
-SQL_POLLING_INTERVAL_SEC = 0.1
 
 
 def create_celery_app(settings: DatabaseSettings) -> Celery:
@@ -30,12 +28,9 @@ def create_celery_app(settings: DatabaseSettings) -> Celery:
             worker_disable_prefetch=True,
         )
     else:
-        # This transport passes broker_transport_options to create_engine(), which rejects
-        # polling_interval.
-        SqlTransport.polling_interval = SQL_POLLING_INTERVAL_SEC
-        database_url = parse_database_url(settings.database_url)
         celery_app.conf.update(
-            broker_url=f"sqla+{database_url.render_as_string(hide_password=False)}",
+            broker_url=format_libpq_url(settings.database_url),
+            broker_transport="earword.broker_transport:PostgresTransport",
             broker_transport_options={"pool_pre_ping": True},
         )
     return celery_app

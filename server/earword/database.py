@@ -10,7 +10,6 @@ from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
-    URL,
     ColumnElement,
     DateTime,
     Dialect,
@@ -85,13 +84,14 @@ def insert_missing_rows(
         session.connection().execute(statement, {"rows": to_json(rows).decode()})
 
 
-def parse_database_url(database_url: str) -> URL:
-    return make_url(database_url).set(drivername="postgresql+psycopg")
+def format_libpq_url(database_url: str) -> str:
+    """Reduce postgres:// and postgresql+driver:// to the scheme that every client accepts."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
 def create_database_engine(settings: DatabaseSettings) -> Engine:
     return create_engine(
-        parse_database_url(settings.database_url),
+        format_libpq_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,

@@ -1,27 +1,8 @@
-from contextlib import contextmanager
-
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import make_url
 
-from dev.databases import connect_to_server
 from earword.schema_migration import MIGRATIONS_DIRECTORY
-
-
-@contextmanager
-def interrupt_database(database_url):
-    """Close every connection to the test database and refuse new ones, as a restart does."""
-    name = make_url(database_url).database
-    with connect_to_server(database_url) as connection:
-        connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
-        connection.execute(
-            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = %s",
-            [name],
-        )
-        try:
-            yield
-        finally:
-            connection.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+from tests.outages import interrupt_database
 
 
 def test_migrations_match_the_models(session_factory):

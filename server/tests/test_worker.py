@@ -8,17 +8,21 @@ import sys
 from dataclasses import replace
 from datetime import UTC, datetime
 from pathlib import Path
+from uuid import uuid4
 
 import av
 import pytest
 from sqlalchemy import func, select, text
 
+from earword.audio_storage.deletions import schedule_audio_deletion
+from earword.audio_storage.models import AudioDeletionRow
 from earword.broker import create_celery_app
 from earword.lessons.models import LessonRow
 from earword.lessons.queue import CeleryLessonQueue
 from earword.sync.models import ProcessedOperationRow
 from earword.worker import create_worker_adapters, create_worker_app
 from tests.factories import LESSON_WORD_TEXTS, update_rows
+from tests.outages import interrupt_database
 from tests.polling import wait_until
 
 
@@ -76,6 +80,30 @@ def test_lesson_plays_after_its_first_worker_is_killed(
         assert container.duration / av.time_base == pytest.approx(lesson["durationSec"], abs=0.2)
     assert len(list(settings.audio_directory.iterdir())) == 1
     assert learner.get_remaining_lesson_count() == 2
+
+
+def test_worker_and_publisher_resume_after_a_database_outage(
+    start_worker, session_factory, celery_app, adapters, settings
+):
+    def run_recovery_task():
+        audio_path = settings.audio_directory / "unreferenced.m4a"
+        adapters.audio_storage.save_file(audio_path.name, Path(__file__))
+        with session_factory.begin() as session:
+            schedule_audio_deletion(session, audio_path.name)
+        celery_app.send_task("recover_lessons")
+        wait_until(lambda: not audio_path.exists())
+        with session_factory() as session:
+            wait_until(lambda: not session.scalar(select(AudioDeletionRow.audio_key)))
+
+    worker = start_worker()
+    run_recovery_task()
+
+    with interrupt_database(settings.database_url):
+        # The queue logs the failure; the request that enqueues a lesson must still succeed.
+        adapters.lesson_queue.enqueue_lesson(uuid4(), uuid4())
+    run_recovery_task()
+
+    assert worker.poll() is None
 
 
 def test_pruning_deletes_delivered_messages_and_old_operations(learner, session_factory, settings):

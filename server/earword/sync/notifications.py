@@ -8,9 +8,8 @@ from contextlib import contextmanager
 from uuid import UUID
 
 import psycopg
-from sqlalchemy import URL
 
-from earword.database import CONNECT_TIMEOUT_SEC
+from earword.database import CONNECT_TIMEOUT_SEC, format_libpq_url
 
 logger = logging.getLogger(__name__)
 
@@ -20,10 +19,8 @@ RECONNECT_DELAY_SEC = 1
 class RevisionListener:
     """Listens to the users table's trigger, which notifies when a revision advances."""
 
-    def __init__(self, database_url: URL) -> None:
-        self._connection_url = database_url.set(drivername="postgresql").render_as_string(
-            hide_password=False
-        )
+    def __init__(self, database_url: str) -> None:
+        self._connection_url = format_libpq_url(database_url)
         self._subscriptions: defaultdict[UUID, set[asyncio.Event]] = defaultdict(set)
 
     @contextmanager
