@@ -77,7 +77,7 @@ async function tourListening(page: Page, visit: VisitScreen) {
   await getButton(page, "Pause").click();
   await getButton(page, "Close player").click();
 
-  await getButton(page, "Create lesson").click();
+  await getButton(page, "New lesson").click();
   await getButton(page, "Add all").click();
   await visit("create-lesson");
   await page.getByRole("radio", { name: /^5/ }).click();
