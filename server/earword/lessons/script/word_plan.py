@@ -66,8 +66,10 @@ class WordPlanner:
         usage_note = teaching.build_usage_note(builder)
         first_recall, second_recall, final_recall = self._build_recalls()
         recap = self._build_recap()
-        # A known word's opening question counts as a recall.
-        is_first_recall_required = not (self._word.is_known and self._gap_sentences)
+        # A known word's opening question counts as a recall. The last word's first recall is
+        # required regardless, because it may be the quiz's only question.
+        is_last_word = self._word_index == len(self._words) - 1
+        is_first_recall_required = is_last_word or not (self._word.is_known and self._gap_sentences)
 
         # The short format plays the shortest sentence as its one example, and repeats the next.
         spoken_index = 1 if builder.pace is Pace.SHORT else 0
