@@ -1,6 +1,5 @@
-import { getDocumentAsync } from "expo-document-picker";
-
 import type { DocumentExchange } from "@/platform/documentExchange";
+import { getDocumentAsync } from "expo-document-picker";
 
 /** Uses the browser's file dialog, and a download in place of the share sheet. */
 export const browserDocumentExchange: DocumentExchange = {

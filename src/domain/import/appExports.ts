@@ -1,9 +1,11 @@
 import { buildTable } from "./columns";
 import { parseRows } from "./delimitedRows";
+import { getFilledCells } from "./headerRow";
 import { getLabelRole } from "./labels";
-import { getMatchRatio } from "./sampling";
+import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { SkippedRow, SourceLine, TableRow, WordFile } from "./types";
 
+const TRANSLATE_COLUMN_COUNT = 4;
 const ANKI_DIRECTIVE = /^#(separator|html|columns|tags|deck|notetype|\w+ column|if matches):(.*)$/;
 const ANKI_DELIMITERS: Record<string, string> = {
   colon: ":",
@@ -43,16 +45,14 @@ export function readAnkiExport(lines: SourceLine[]): WordFile | null {
 
 /** Google Translate's rows are: source language, target language, source text, translation. */
 export function readTranslateExport(rows: TableRow[]): WordFile | null {
-  const isTranslation = ({ cells }: TableRow): boolean =>
-    cells.length === 4 && findEnglishIndex(cells) >= 0 && !cells.slice(0, 2).some(hasDigit);
-  if (getMatchRatio(rows, isTranslation) <= 0.5) return null;
+  if (!hasLanguageColumns(rows)) return null;
 
   const skippedRows: SkippedRow[] = [];
   const translationRows: TableRow[] = [];
   for (const { lineNumber, cells } of rows) {
     const englishIndex = findEnglishIndex(cells);
-    const texts = cells.slice(2);
-    if (englishIndex < 0 || cells.length < 4) {
+    const texts = cells.slice(2, TRANSLATE_COLUMN_COUNT);
+    if (englishIndex < 0 || cells.length < TRANSLATE_COLUMN_COUNT) {
       skippedRows.push({ lineNumber, text: cells.join(", "), reason: "not_english" });
     } else {
       translationRows.push({ lineNumber, cells: englishIndex === 0 ? texts : texts.reverse() });
@@ -65,6 +65,16 @@ function findEnglishIndex(cells: string[]): number {
   return cells.slice(0, 2).findIndex((cell) => getLabelRole(cell) === "english");
 }
 
-function hasDigit(text: string): boolean {
-  return /\d/.test(text);
+/** The language beside English is a known one, or one that recurs, unlike a word or a number. */
+function hasLanguageColumns(rows: TableRow[]): boolean {
+  const otherLanguages = rows
+    .slice(0, SAMPLE_SIZE)
+    .filter((row) => getFilledCells(row).length >= TRANSLATE_COLUMN_COUNT)
+    .map(({ cells }) => cells[findEnglishIndex(cells)] && cells[1 - findEnglishIndex(cells)]);
+  const isLanguage = (name: string | undefined): boolean =>
+    name !== undefined &&
+    (getLabelRole(name) === "meaning" ||
+      otherLanguages.indexOf(name) !== otherLanguages.lastIndexOf(name));
+  const isOnlyHeader = otherLanguages.length === 1 && rows.length > 1;
+  return !isOnlyHeader && getMatchRatio(otherLanguages, isLanguage) > 0.5;
 }

@@ -1,13 +1,13 @@
 import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
-import { getLabelRole, isWordRole, type LabelRole } from "./labels";
-import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
+import { getLabelRole, isWordRole, type LabelRole, mentionsEnglish } from "./labels";
+import { getMatchRatio, MAX_COLUMN_COUNT, SAMPLE_SIZE } from "./sampling";
 import type { Table, TableRow } from "./types";
 
-const MAX_COLUMN_COUNT = 30;
 /** An earlier column is preferred unless it scores below this fraction of the best score. */
-const EARLIER_COLUMN_RATIO = 0.65;
+const EARLIER_COLUMN_RATIO = 0.7;
 /** Added to the row count, so that two or three unusual words cannot mark a column as foreign. */
 const FOREIGN_RATIO_SMOOTHING = 3;
+export const MIN_FOREIGN_RATIO = 0.4;
 /** A column of phrases is more likely to hold definitions than a column of single words. */
 const PHRASE_PENALTY = 0.3;
 
@@ -47,12 +47,23 @@ export function findNoteColumnIndex(table: Table, wordColumnIndex: number): numb
   );
 }
 
+/** Estimates the fraction of `words` that are not English, from their spelling. */
+export function getForeignRatio(words: string[]): number {
+  const foreignCount = words.filter((word) => FOREIGN_SPELLING.test(word)).length;
+  return foreignCount / (words.length + FOREIGN_RATIO_SMOOTHING);
+}
+
 function findWordColumnIndex(table: TableContent): number {
   const roles = table.header.map(getLabelRole);
   const labelledIndex = [roles.indexOf("english"), roles.findIndex(isWordRole)].find(
     (index) => index >= 0 && getMatchRatio(sampleColumn(table, index), hasOnlyForeignScript) < 0.5,
   );
-  if (labelledIndex !== undefined) return labelledIndex;
+  // Beside "English translation", the column named "Word" may be in the learner's own language.
+  const isOwnLanguage = (index: number): boolean =>
+    roles[index] === "word" &&
+    table.header.some(mentionsEnglish) &&
+    getForeignRatio(sampleColumn(table, index)) >= MIN_FOREIGN_RATIO;
+  if (labelledIndex !== undefined && !isOwnLanguage(labelledIndex)) return labelledIndex;
 
   const scores = getColumnIndexes(table).map((index) =>
     roles[index] === "metadata" ? 0 : scoreWordColumn(sampleColumn(table, index)),
@@ -69,10 +80,10 @@ function scoreWordColumn(cells: string[]): number {
   const words = [...new Set(cells.map((cell) => splitEntry(cell).word))].filter(
     (word) => word.length > 1 && isWord(word) && !isGrammarLabel(word),
   );
-  const foreignCount = words.filter((word) => FOREIGN_SPELLING.test(word)).length;
+
   const phraseRatio = getMatchRatio(words, (word) => word.includes(" "));
-  const foreignRatio = foreignCount / (words.length + FOREIGN_RATIO_SMOOTHING);
-  return words.length * (1 - foreignRatio) * (1 - phraseRatio * PHRASE_PENALTY);
+
+  return words.length * (1 - getForeignRatio(words)) * (1 - phraseRatio * PHRASE_PENALTY);
 }
 
 function hasOnlyForeignScript(cell: string): boolean {

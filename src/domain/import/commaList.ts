@@ -1,4 +1,4 @@
-import { buildTable } from "./columns";
+import { buildTable, getForeignRatio, MIN_FOREIGN_RATIO } from "./columns";
 import { isGrammarLabel, isWord, splitEntry } from "./entryText";
 import { findHeaderIndex, getFilledCells } from "./headerRow";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
@@ -20,6 +20,7 @@ export function readCommaList(rows: TableRow[]): WordFile | null {
 
 function isCommaList(rows: TableRow[]): boolean {
   const cells = rows.flatMap(getFilledCells);
+  const laterCells = rows.flatMap((row) => getFilledCells(row).slice(1, SAMPLE_SIZE));
   const isWordCell = (cell: string): boolean => isWord(splitEntry(cell).word);
   if (getMatchRatio(cells, isWordCell) < MIN_WORD_CELL_RATIO) return false;
   if (getMatchRatio(cells, isGrammarLabel) > 0.1 || findHeaderIndex(rows) >= 0) return false;
@@ -30,6 +31,7 @@ function isCommaList(rows: TableRow[]): boolean {
   if (rows.length === 1) return cells.length >= MIN_ITEMS_PER_LINE || cells.every(isSingleToken);
   return (
     isTyped &&
+    getForeignRatio(laterCells) < MIN_FOREIGN_RATIO &&
     cells.length / rows.length >= MIN_MEAN_ITEMS_PER_LINE &&
     getMatchRatio(cells, isSingleToken) >= MIN_WORD_CELL_RATIO
   );

@@ -1,13 +1,14 @@
 import Papa from "papaparse";
 
-import { hasMeaningSeparator, LIST_MARKER } from "./entryText";
+import { hasMeaningSeparator, isWord, LIST_MARKER } from "./entryText";
 import { unescapeFormula } from "./formulaEscaping";
-import { findHeaderIndex, getFilledCells } from "./headerRow";
+import { findHeaderIndex } from "./headerRow";
 import { stripMarkup } from "./markup";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { SourceLine, TableRow } from "./types";
 
 const DELIMITERS = ["\t", ";", ",", "|"];
+const MAX_SAMPLE_LINE_LENGTH = 2000;
 const MIN_DELIMITED_LINE_RATIO = 0.5;
 
 /**
@@ -15,13 +16,20 @@ const MIN_DELIMITED_LINE_RATIO = 0.5;
  * comma, so a delimiter counts only where it is the first separator of a line.
  */
 export function findDelimiter(lines: SourceLine[]): string | null {
-  const sample = lines.filter((line) => line.text.trim() !== "").slice(0, SAMPLE_SIZE);
+  const sample = lines
+    .filter((line) => line.text.trim() !== "")
+    .slice(0, SAMPLE_SIZE)
+    .map((line) => ({ ...line, text: line.text.slice(0, MAX_SAMPLE_LINE_LENGTH) }));
   const headerDelimiter = DELIMITERS.find((delimiter) => {
     const rows = parseRows(sample, delimiter);
     return (rows[findHeaderIndex(rows)]?.cells.length ?? 0) > 1;
   });
   if (headerDelimiter) return headerDelimiter;
-  const firstSeparators = sample.map((line) => findFirstSeparator(line.text));
+  // In a spreadsheet, a row without a meaning may have no delimiter. Prose has a space after one.
+  const hasProse = sample.some((line) => /^[^,;]*[,;] /.test(line.text));
+  const firstSeparators = sample
+    .filter((line) => hasProse || !isWord(line.text.trim()))
+    .map((line) => findFirstSeparator(line.text));
   const ratios = DELIMITERS.map((delimiter) =>
     getMatchRatio(firstSeparators, (separator) => separator === delimiter),
   );
@@ -44,7 +52,7 @@ export function parseRows(lines: SourceLine[], delimiter: string): TableRow[] {
       lineIndex += cells.join("").split("\n").length;
       return { lineNumber, cells: cells.map(unescapeFormula) };
     })
-    .filter((row) => getFilledCells(row).length > 0);
+    .filter((row) => row.cells.some((cell) => cell.trim() !== ""));
 }
 
 /** Restores a last column that was split because its commas were not quoted. */

@@ -1,14 +1,16 @@
 import { buildTable } from "./columns";
 import { getLabelRole, isTitle, isWordLabel, isWordRole } from "./labels";
-import { getMatchRatio } from "./sampling";
+import { getMatchRatio, MAX_COLUMN_COUNT } from "./sampling";
 import type { SkippedRow, TableRow, WordFile } from "./types";
 
-const MAX_HEADER_ROW_INDEX = 12;
+export const MAX_HEADER_ROW_INDEX = 12;
 const MIN_ROW_COUNT_FOR_CASE_RULE = 3;
 
 /** Returns the index of the row that holds known column labels, or -1. */
 export function findHeaderIndex(rows: TableRow[]): number {
-  const topRows = rows.slice(0, MAX_HEADER_ROW_INDEX).map(getFilledCells);
+  const topRows = rows
+    .slice(0, MAX_HEADER_ROW_INDEX)
+    .map((row) => getFilledCells(row).slice(0, MAX_COLUMN_COUNT));
   const labelledIndex = topRows.findIndex((cells, index) => {
     const roles = cells.map(getLabelRole).filter((role) => role !== null);
     const isBelowTitles = topRows.slice(0, index).every((title) => title.length < cells.length);
@@ -19,7 +21,15 @@ export function findHeaderIndex(rows: TableRow[]): number {
   if (labelledIndex >= 0) return labelledIndex;
 
   const firstWideIndex = topRows.findIndex((cells) => cells.length > 1);
-  const index = [firstWideIndex, 0].find((candidate) => hasWordLabel(topRows[candidate] ?? []));
+  // A value that recurs in the next row, such as "English" in a language column, is not a label.
+  const index = [firstWideIndex, 0].find((candidate) => {
+    const cells = topRows[candidate] ?? [];
+    const nextCells = topRows[candidate + 1] ?? [];
+    return (
+      hasWordLabel(cells) &&
+      !(cells.length > 1 && cells.some((cell, cellIndex) => cell === nextCells[cellIndex]))
+    );
+  });
   return index ?? -1;
 }
 

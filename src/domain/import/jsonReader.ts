@@ -1,12 +1,12 @@
 import { buildTable } from "./columns";
 import { getLabelRole, isWordRole } from "./labels";
-import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
+import { getMatchRatio, MAX_COLUMN_COUNT, SAMPLE_SIZE } from "./sampling";
 import { type WordFile, WordFileError } from "./types";
 
 type JsonObject = Record<string, unknown>;
 
 const MAX_DEPTH = 6;
-const MAX_KEY_COUNT = 30;
+
 const JSON_START = /^\s*(?:\[\s*["{[\]]|\{\s*["}])/;
 
 /** Returns null when `text` does not start like JSON. JSON Lines is read as an array. */
@@ -14,7 +14,7 @@ export function readJson(text: string): WordFile | null {
   if (!JSON_START.test(text)) return null;
   const items = collectItems(parseJson(text), 0);
   const keys = items.slice(0, SAMPLE_SIZE).filter(isObject).flatMap(Object.keys);
-  const header = [...new Set(keys)].slice(0, MAX_KEY_COUNT);
+  const header = [...new Set(keys)].slice(0, MAX_COLUMN_COUNT);
   const wordKeyIndex = Math.max(0, header.map(getLabelRole).findIndex(isWordRole));
   const rows = items.map((item, index) => {
     const leadingCells = Array<string>(wordKeyIndex).fill("");

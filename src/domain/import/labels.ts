@@ -70,6 +70,12 @@ export function isWordRole(role: LabelRole | null): boolean {
   return role === "english" || role === "word";
 }
 
+export function mentionsEnglish(label: string): boolean {
+  return label
+    .split(/[\s_()]/)
+    .some((token) => token.length > 2 && getLabelRole(token) === "english");
+}
+
 /** True for a lone header such as "word" or "Term". In lowercase, "term" is a learner's word. */
 export function isWordLabel(text: string): boolean {
   return isWordRole(getLabelRole(text)) && /^(?:words?$|[^a-z])/.test(text);

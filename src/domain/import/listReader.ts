@@ -1,5 +1,7 @@
 import { buildTable } from "./columns";
+import { splitParagraphs } from "./definitionLines";
 import { isWord } from "./entryText";
+import { MAX_HEADER_ROW_INDEX } from "./headerRow";
 import { getLabelRole, isTitle, isWordLabel } from "./labels";
 import { buildOutline } from "./outline";
 import { buildSkippedRow, collectEntries, isChatLine } from "./outlineEntries";
@@ -15,6 +17,10 @@ interface ListLayout {
   isStructured: boolean;
   /** A blank line sets the first entry apart, and no other. */
   isFirstEntrySeparate: boolean;
+  /** Several paragraphs each start with a capitalised line, above lines in lowercase. */
+  hasParagraphTitles: boolean;
+  /** Most entries have several tokens, as instructions do. */
+  isMostlyPhrases: boolean;
 }
 
 /** Reads typed notes and chat answers. `hasTable` is true for the text around a table. */
@@ -25,10 +31,14 @@ export function readList(lines: SourceLine[], hasTable: boolean): WordFile {
     isStructured: getMatchRatio(entries, isStructured) > 0.6,
     isFirstEntrySeparate:
       entries[1]?.isAfterBlankLine === true && entries[2]?.isAfterBlankLine === false,
+    hasParagraphTitles: hasParagraphTitles(entries),
+    isMostlyPhrases: getMatchRatio(entries, (node) => node.word.includes(" ")) > 0.5,
   };
+  const headerIndex = findHeaderLineIndex(entries);
   const rows: TableRow[] = [];
   entries.forEach((node, index) => {
-    if (index === 0 && isHeaderLine(node)) return;
+    if (index < headerIndex) skippedRows.push(buildSkippedRow(node, "heading"));
+    if (index <= headerIndex) return;
     const { lineNumber } = node;
     const inlineWords = splitInlineWords(node);
     const reason = findNonEntryReason(node, index, layout);
@@ -45,23 +55,26 @@ function findNonEntryReason(
   index: number,
   layout: ListLayout,
 ): SkipReason | null {
+  if (layout.hasTable && layout.isMostlyPhrases && node.meaning === "") return "prose";
   const startsParagraph = index === 0 || node.isAfterBlankLine;
   if (node.style !== "plain" || !startsParagraph) return null;
   if (isChatLine(node)) return "prose";
   if (isTitle(node.word)) return "heading";
   if (isStructured(node)) return null;
 
-  const isCapitalized = /^\P{Ll}/u.test(node.text);
   const isSeparateTitle = index === 0 && layout.isFirstEntrySeparate;
   const isOutsideList =
-    layout.hasTable || (isCapitalized && (layout.isStructured || isSeparateTitle));
+    layout.hasTable ||
+    layout.hasParagraphTitles ||
+    (isCapitalized(node) && (layout.isStructured || isSeparateTitle));
   if (!isOutsideList) return null;
   return isWord(node.word) ? "heading" : "prose";
 }
 
 /** Returns the words of "candid, blunt, thrive" or of "Verbs: thrive, dread, imply", or null. */
 function splitInlineWords(node: OutlineNode): string[] | null {
-  if (isChatLine(node) || (node.meaning !== "" && !isTitle(node.word))) return null;
+  if (!/[,;]/.test(node.text) || isChatLine(node)) return null;
+  if (node.meaning !== "" && !isTitle(node.word)) return null;
   const words = (node.meaning || node.word)
     .replace(/\.$/, "")
     .split(/[,;]/)
@@ -71,6 +84,29 @@ function splitInlineWords(node: OutlineNode): string[] | null {
 
 function isStructured(node: OutlineNode): boolean {
   return node.style !== "plain" || node.meaning !== "";
+}
+
+function isCapitalized(node: OutlineNode): boolean {
+  return /^\P{Ll}/u.test(node.word);
+}
+
+function hasParagraphTitles(entries: OutlineNode[]): boolean {
+  const paragraphs = splitParagraphs(entries);
+  const hasTitle = (lines: OutlineNode[]): boolean =>
+    lines.length > 2 && lines.every((line, index) => isCapitalized(line) === (index === 0));
+  return paragraphs.length >= 2 && getMatchRatio(paragraphs, hasTitle) >= 0.8;
+}
+
+/** Below the first line, a header must follow capitalised titles and precede a lowercase word. */
+function findHeaderLineIndex(entries: OutlineNode[]): number {
+  return entries.slice(0, MAX_HEADER_ROW_INDEX).findIndex((node, index) => {
+    if (!isHeaderLine(node)) return false;
+    const isAboveData = entries.slice(index + 1, index + 2).some((entry) => !isCapitalized(entry));
+    return (
+      index === 0 ||
+      (entries.slice(0, index).every(isCapitalized) && (isAboveData || node.isAfterBlankLine))
+    );
+  });
 }
 
 function isHeaderLine({ meaning, style, word }: OutlineNode): boolean {

@@ -7,9 +7,9 @@ import { readRowsWithHeader } from "./headerRow";
 import { readJson } from "./jsonReader";
 import { getLabelRole, isWordRole } from "./labels";
 import { readList } from "./listReader";
+import { MAX_COLUMN_COUNT } from "./sampling";
 import { type SourceLine, type WordFile, WordFileError } from "./types";
 
-const MAX_HEADER_CELL_COUNT = 30;
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
 /** The metadata that note-taking apps put at the top of a Markdown file. */
 const FRONT_MATTER =
@@ -44,7 +44,7 @@ function readLines(lines: SourceLine[]): WordFile {
 
 /** The cells of a spreadsheet may hold lines that look like Markdown. */
 function isSpreadsheet(lines: SourceLine[]): boolean {
-  const cells = lines[0]?.text.split(/[,;\t]/, MAX_HEADER_CELL_COUNT) ?? [];
+  const cells = lines[0]?.text.split(/[,;\t]/, MAX_COLUMN_COUNT) ?? [];
   return cells.length > 1 && cells.some((cell) => isWordRole(getLabelRole(cell)));
 }
 

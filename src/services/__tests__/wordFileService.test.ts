@@ -1,6 +1,5 @@
-import { addWords, getWord, openSession } from "@test/session";
-
 import { getRecentImportBatches } from "@/storage/importBatchRepository";
+import { addWords, getWord, openSession } from "@test/session";
 
 async function importText(text: string) {
   const { adapters, services } = await openSession();

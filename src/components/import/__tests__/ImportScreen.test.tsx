@@ -1,7 +1,8 @@
+import { screen } from "@testing-library/react-native";
+
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { openTab, press, renderApp } from "@test/renderApp";
 import { addWords } from "@test/session";
-import { screen } from "@testing-library/react-native";
 
 const VALID_WORDS =
   "resilient candid leverage thrive blunt mitigate refute imply wistful elated dread".split(" ");

@@ -158,6 +158,36 @@ describe("only the English words are offered", () => {
       "word;note\ncandid;open\n| (bar |);sign\nput up with;accept\nthrive;grow",
     ],
     ["Russian phrases first", "очень честный - candid\nмириться с - put up with\nцвести - thrive"],
+    ["a title above a header", "Interview prep\nWord\ncandid\nput up with\nthrive"],
+    ["meanings in only some rows", "candid,honest\nput up with\nthrive"],
+    [
+      "paragraphs with examples",
+      "**Candid** (adj.)\nHonest\n*She was candid.*\n\n**Put up with**\nTo accept it.\n\n**Thrive**\nTo grow well\n*Plants thrive.*",
+    ],
+    [
+      "several translations after commas",
+      "candid, sincero, franco\nput up with, aguantar, soportar\nthrive, prosperar, medrar",
+    ],
+    [
+      "a part of speech before the meaning",
+      "candid adj honest\nput up with v. accept\nthrive v. grow",
+    ],
+    [
+      "an English translation column",
+      "Palabra,Traducción al inglés\nsincero,candid\naguantar,put up with\nprosperar,thrive",
+    ],
+    [
+      "instructions below a code block",
+      "```\ncandid\nput up with\nthrive\n```\n- Save as CSV\n- Import it",
+    ],
+    [
+      "a language column",
+      "candid,English,honest,C1\nput up with,English,accept,B2\nthrive,English,grow,C1",
+    ],
+    [
+      "Google Translate with an extra column",
+      "English,Swahili,candid,wazi,\nSwahili,English,vumilia,put up with,\nEnglish,Swahili,thrive,stawi,",
+    ],
     ["trailing commas", "candid,\nput up with,\nthrive"],
     ["quoted lines", '"candid"\n"put up with"\n"thrive"'],
     ["checkboxes and emoji", "- [ ] candid\n- [x] put up with\n- ✅ thrive 🌱"],
@@ -200,6 +230,15 @@ describe("a word that resembles a label or a title is kept", () => {
   ])("%j", (text, expectedTexts) => {
     expect(readTexts(text)).toEqual(expectedTexts);
   });
+});
+
+test("a capitalised line above each group of words is a heading", () => {
+  expect(readTexts("Emotions\nelated\nwistful\n\nWork\ndeadline\nleverage")).toEqual([
+    "elated",
+    "wistful",
+    "deadline",
+    "leverage",
+  ]);
 });
 
 test("several typed lines with commas are all words", () => {
