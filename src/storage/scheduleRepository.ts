@@ -36,7 +36,18 @@ export function insertMissingSchedules(sql: SqlExecutor, records: WordRecord[]):
 /** The mark is stored, so a pull that is interrupted between pages still ends in a replay. */
 export function markSchedulesStale(sql: SqlExecutor, wordIds: string[]): Promise<void> {
   const rows = [...new Set(wordIds)].map((wordId) => ({ word_id: wordId }));
-  return insertRows(sql, "stale_schedules", rows);
+  return insertRows(sql, "stale_schedules", rows, "IGNORE");
+}
+
+/** Returns those of `wordIds` that have a schedule or a review event. */
+export function getWordIdsWithHistory(sql: SqlExecutor, wordIds: string[]): Promise<string[]> {
+  return queryColumn(
+    sql,
+    `SELECT value FROM json_each(?)
+     WHERE EXISTS (SELECT 1 FROM schedules WHERE word_id = value)
+       OR EXISTS (SELECT 1 FROM review_events WHERE word_id = value)`,
+    [JSON.stringify(wordIds)],
+  );
 }
 
 export function getStaleScheduleWordIds(sql: SqlExecutor, limit: number): Promise<string[]> {

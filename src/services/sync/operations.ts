@@ -1,5 +1,3 @@
-import { parseISO } from "date-fns/parseISO";
-
 import type { ReviewEventRecord, SyncOperation, WordRecord } from "@/api/types";
 import type { ReviewEvent } from "@/domain/schedule";
 
@@ -29,5 +27,5 @@ export function buildAddEventOperation(operationId: string, event: ReviewEvent):
 }
 
 export function parseReviewEventRecord({ at, ...fields }: ReviewEventRecord): ReviewEvent {
-  return { ...fields, atMs: parseISO(at).getTime() };
+  return { ...fields, atMs: Date.parse(at) };
 }

@@ -3,7 +3,11 @@ import type { SqlExecutor } from "@/platform/adapters";
 import { mergeServerLessons } from "@/storage/lessonRepository";
 import { getPendingRowIds, SETTINGS_ROW_ID } from "@/storage/outboxRepository";
 import { insertReviewEvents } from "@/storage/reviewEventRepository";
-import { insertMissingSchedules, markSchedulesStale } from "@/storage/scheduleRepository";
+import {
+  getWordIdsWithHistory,
+  insertMissingSchedules,
+  markSchedulesStale,
+} from "@/storage/scheduleRepository";
 import { SETTINGS } from "@/storage/storedValues";
 import { setValue } from "@/storage/valueRepository";
 import { saveWordRecords } from "@/storage/wordRepository";
@@ -19,11 +23,16 @@ export type ServerRows = Pick<PullResponse, "words" | "reviewEvents" | "lessons"
 export async function saveServerRows(sql: SqlExecutor, rows: ServerRows): Promise<void> {
   const pendingRowIds = await getPendingRowIds(sql);
   const words = rows.words.filter((word) => !pendingRowIds.has(word.id));
+  // Any other word gets its final schedule below, which spares a first sync most of its replay.
+  const knownWordIds = await getWordIdsWithHistory(
+    sql,
+    words.map((word) => word.id),
+  );
   await saveWordRecords(sql, words);
   await insertMissingSchedules(sql, words);
   await insertReviewEvents(sql, rows.reviewEvents.map(parseReviewEventRecord));
   await markSchedulesStale(sql, [
-    ...words.map((word) => word.id),
+    ...knownWordIds,
     ...rows.reviewEvents.map((event) => event.wordId),
   ]);
   await mergeServerLessons(sql, rows.lessons);
