@@ -27,20 +27,22 @@ export function ReadyLesson({ lesson, onDelete }: ReadyLessonProps): ReactElemen
   const isOnline = useIsOnline();
   const download = useLessonDownload(lesson.id);
   const isDownloaded = download.status === "downloaded";
-  const isPlayable = isOnline || isDownloaded;
+  const { summary, warning } = describeReadyLesson(lesson, download, isOnline);
 
   const openLesson = (): void => {
-    if (isPlayable) navigation.navigate("Player", { lessonId: lesson.id });
+    if (isOnline || isDownloaded) navigation.navigate("Player", { lessonId: lesson.id });
     else toasts.show("This lesson is not downloaded. You need a connection to play it.");
   };
   return (
     <View style={styles.row}>
       <Touchable {...buildDeleteActionProps(onDelete)} style={styles.summary} onPress={openLesson}>
-        <LessonSummary
-          lesson={lesson}
-          statusText={describeReadyLesson(lesson, download, isOnline)}
-          statusColor={isPlayable ? "textMuted" : "learningText"}
-        />
+        <LessonSummary lesson={lesson} statusText={summary} statusColor="textMuted">
+          {warning && (
+            <Text variant="caption" color="learningText">
+              {warning}
+            </Text>
+          )}
+        </LessonSummary>
       </Touchable>
       <DownloadControl
         lessonId={lesson.id}

@@ -8,6 +8,13 @@ const STEP_LABELS = {
   audio: "recording audio",
 };
 
+const STATUS_LABELS = {
+  none: "Ready",
+  queued: "Waiting",
+  downloading: "Downloading",
+  downloaded: "Downloaded",
+};
+
 const PAUSE_LABELS = {
   offline: "Needs connection",
   sessionExpired: "Sign in to download",
@@ -19,30 +26,20 @@ export function describeGeneration(lesson: LessonRecord, isOnline: boolean): str
   return `Generating · ${step}`;
 }
 
-/** "5 words · 6:14 left · Downloaded". A line can break only between the parts. */
+/** `summary` is "5 words · 6:14 left · Downloaded". A `warning` replaces its last part. */
 export function describeReadyLesson(
   lesson: LessonRecord,
-  download: LessonDownload,
+  { status, pauseReason }: LessonDownload,
   isOnline: boolean,
-): string {
-  const parts = [
-    formatCount(lesson.wordIds.length, "word"),
-    describeListening(lesson),
-    describeAvailability(download, isOnline),
-  ];
-  return parts.map((part) => part.replaceAll(" ", "\u00A0")).join("\u00A0· ");
+): { summary: string; warning: string | null } {
+  const blocker = !isOnline && status !== "downloaded" ? "offline" : pauseReason;
+  const parts = [formatCount(lesson.wordIds.length, "word"), describeListening(lesson)];
+  if (!blocker) parts.push(STATUS_LABELS[status]);
+  return { summary: parts.join(" · "), warning: blocker && PAUSE_LABELS[blocker] };
 }
 
 function describeListening({ durationSec, positionSec, completedAt }: LessonRecord): string {
   const remainingText = formatSeconds((durationSec ?? 0) - positionSec);
   if (positionSec > 0) return `${remainingText} left`;
   return completedAt ? "Played" : remainingText;
-}
-
-function describeAvailability({ status, pauseReason }: LessonDownload, isOnline: boolean): string {
-  if (status === "downloaded") return "Downloaded";
-  if (!isOnline) return PAUSE_LABELS.offline;
-  if (status === "downloading") return "Downloading";
-  if (status === "queued") return pauseReason ? PAUSE_LABELS[pauseReason] : "Waiting";
-  return "Ready";
 }

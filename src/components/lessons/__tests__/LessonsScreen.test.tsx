@@ -129,8 +129,21 @@ test("offline, only a lesson that is not downloaded needs a connection", async (
 
   await setOnline(adapters, false);
 
-  expect(screen.getByText(/Needs connection$/)).toBeOnTheScreen();
+  expect(screen.getByText("Needs connection")).toBeOnTheScreen();
   expect(screen.getByText(/Downloaded$/)).toBeOnTheScreen();
+});
+
+test("with Wi-Fi only, a download on mobile data says that it waits", async () => {
+  const adapters = createFakeAdapters();
+  adapters.networkMonitor.setState({ isCellular: true });
+  await renderApp({ adapters, seed: createLesson });
+  await press("Settings");
+  fireEvent(screen.getByLabelText("Wi-Fi only"), "valueChange", true);
+  await press("Back");
+
+  await press(`Download: ${TITLE}`);
+
+  expect(screen.getByText("Waiting for Wi-Fi")).toBeOnTheScreen();
 });
 
 test("deleting a lesson asks first", async () => {
