@@ -10,6 +10,8 @@ import { readList } from "./listReader";
 import { MAX_COLUMN_COUNT } from "./sampling";
 import { type SourceLine, type WordFile, WordFileError } from "./types";
 
+/** Each block has its layout inferred separately, so the count bounds the parse time. */
+const MAX_BLOCK_COUNT = 10_000;
 const LINE_BREAK = /\r\n|[\n\r\u0085\u2028\u2029]/;
 /** The metadata that note-taking apps put at the top of a Markdown file. */
 const FRONT_MATTER =
@@ -35,6 +37,7 @@ function readLines(lines: SourceLine[]): WordFile {
   if (blocks.every((block) => block.type === "text") || isSpreadsheet(lines)) {
     return readJson(lines.map((line) => line.text).join("\n")) ?? readText(lines);
   }
+  if (blocks.length > MAX_BLOCK_COUNT) throw new WordFileError("unreadable");
   const parts = blocks.map(readBlock);
   return {
     tables: parts.flatMap((part) => part.tables),

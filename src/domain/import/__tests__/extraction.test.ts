@@ -17,6 +17,7 @@ test.each([
   ["document", "list", "PK\x03\x04....word/document.xml"],
   ["document", "list.txt", "{\\rtf1 candid}"],
   ["unreadable", "list.txt", "c\0a\0n\0d\0i\0d\0"],
+  ["unreadable", "list.md", "|a|\nb\n".repeat(5001)],
   ["invalid_json", "list.json", '["candid", "thr'],
   ["no_words", "list.txt", " \n"],
 ])("error %s rejects %s", (code, fileName, text) => {
