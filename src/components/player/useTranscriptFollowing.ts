@@ -28,13 +28,15 @@ export function useTranscriptFollowing(
   const isMotionReduced = useReducedMotion();
   const [isFollowing, setIsFollowing] = useState(true);
   const programmaticScrollAtMs = useRef(Infinity);
+  const isLoaded = useRef(false);
   const manualScrollAtMs = useRef(0);
 
   const scrollToCurrentLine = useCallback(
     (animated: boolean) => {
+      // FlashList throws when it is asked for positions before its first layout.
+      if (!listRef.current || !isLoaded.current) return;
       programmaticScrollAtMs.current = Date.now();
-      if (listRef.current)
-        scrollToLine(listRef.current, selectLineIndex(store.getState()), animated);
+      scrollToLine(listRef.current, selectLineIndex(store.getState()), animated);
     },
     [listRef, store],
   );
@@ -64,7 +66,10 @@ export function useTranscriptFollowing(
     isFollowing,
     startFollowing,
     stopFollowing,
-    handleLoad: () => scrollToCurrentLine(false),
+    handleLoad() {
+      isLoaded.current = true;
+      scrollToCurrentLine(false);
+    },
     // A screen reader, a keyboard and a mouse wheel scroll without a drag event.
     handleScroll() {
       const elapsedMs = Date.now() - programmaticScrollAtMs.current;
