@@ -8,7 +8,8 @@ const RANKS_PER_INDENT = 10;
 export const DETAIL_RANK = Number.MAX_SAFE_INTEGER;
 const HEADING_MARKER = /^(#{1,6})\s+/;
 const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
-const RULE_LINE = /^[\s\-=*_~]*$/;
+/** Includes horizontal rules, and the `""` that is an empty row in a one-column CSV file. */
+const BLANK_LINE = /^[\s\-=*_~"]*$/;
 const DETAIL_LABEL =
   /^(?:meaning|definition|translation|explanation|examples?|ex|e\.g|synonyms?|antonyms?|collocations?|pronunciation|ipa|part of speech)\b/i;
 
@@ -26,7 +27,7 @@ export function buildOutline(lines: SourceLine[]): OutlineNode[] {
     ) {
       Object.assign(previousNode, { style: "heading", rank: 1 });
     }
-    const isBlank = RULE_LINE.test(line.text);
+    const isBlank = BLANK_LINE.test(line.text);
     if (!isBlank) nodes.push(parseLine(line, isAfterBlankLine));
     isAfterBlankLine = isBlank;
   }

@@ -188,6 +188,7 @@ describe("only the English words are offered", () => {
       "Google Translate with an extra column",
       "English,Swahili,candid,wazi,\nSwahili,English,vumilia,put up with,\nEnglish,Swahili,thrive,stawi,",
     ],
+    ["a title above a quoted empty row", 'Interview prep\n""\nword\ncandid\nput up with\nthrive'],
     ["trailing commas", "candid,\nput up with,\nthrive"],
     ["quoted lines", '"candid"\n"put up with"\n"thrive"'],
     ["checkboxes and emoji", "- [ ] candid\n- [x] put up with\n- ✅ thrive 🌱"],
