@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { buildTestLoginRequest } from "@dev/test-login/testLoginProvider";
-import { SqlJsDriver } from "@test/fakes/sqlJsDriver";
 
 import { createApiClient, readBody } from "@/api/client";
 import type { Adapters } from "@/platform/adapters";
@@ -17,6 +15,8 @@ import { SETTINGS } from "@/storage/storedValues";
 import { getValue } from "@/storage/valueRepository";
 import { getWords } from "@/storage/wordQueries";
 import { getAllWordRecords } from "@/storage/wordRepository";
+import { buildTestLoginRequest } from "@dev/test-login/testLoginProvider";
+import { SqlJsDriver } from "@test/fakes/sqlJsDriver";
 
 export type Device = Awaited<ReturnType<typeof openDevice>>;
 export type SendRequest = (request: Request) => Promise<Response>;

@@ -1,9 +1,10 @@
-import { createFakeAdapters } from "@test/fakes/fakeAdapters";
-import { advanceApp, openTab, press, renderApp, setOnline } from "@test/renderApp";
-import { addWords, advanceTime, createLesson } from "@test/session";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import type { UserServices } from "@/services/userServices";
+import { createFakeAdapters } from "@test/fakes/fakeAdapters";
+import { advanceApp, openTab, press, renderApp, setOnline } from "@test/renderApp";
+import { addWords, advanceTime, createLesson } from "@test/session";
+
 
 import * as lessonLabels from "../lessonLabels";
 

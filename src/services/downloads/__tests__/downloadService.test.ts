@@ -1,8 +1,8 @@
+import { getTranscript } from "@/storage/lessonRepository";
 import { openPhone, openPhoneWithLesson } from "@test/downloads";
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { advanceTime, createLesson } from "@test/session";
 
-import { getTranscript } from "@/storage/lessonRepository";
 
 import { RETRY_DELAY_MS } from "../downloadQueue";
 

@@ -1,7 +1,7 @@
+import { getLesson } from "@/storage/lessonRepository";
 import { openPhone, openPhoneWithLesson } from "@test/downloads";
 import { advanceTime, createLesson } from "@test/session";
 
-import { getLesson } from "@/storage/lessonRepository";
 
 import { RETRY_DELAY_MS } from "../downloadQueue";
 
