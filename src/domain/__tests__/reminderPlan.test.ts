@@ -1,5 +1,6 @@
+import * as fc from "fast-check";
+
 import { restoreTimeZone, setTimeZone } from "@test/timeZone";
-import fc from "fast-check";
 
 import { addLocalDays, toLocalDate } from "../localDate";
 import { planLiveActivity, planNotifications, type ReminderPlanInput } from "../reminderPlan";

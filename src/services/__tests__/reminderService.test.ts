@@ -1,9 +1,8 @@
+import { toLocalDate } from "@/domain/localDate";
+import { toLocalTime } from "@/domain/reminderWindow";
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { addWords, advanceTime, getServices, openSession } from "@test/session";
 import { restoreTimeZone, setTimeZone } from "@test/timeZone";
-
-import { toLocalDate } from "@/domain/localDate";
-import { toLocalTime } from "@/domain/reminderWindow";
 
 import { RESCHEDULE_DELAY_MS } from "../reminderService";
 

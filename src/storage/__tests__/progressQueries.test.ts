@@ -1,6 +1,5 @@
-import { addWords, advanceDays, getWord, openSession } from "@test/session";
-
 import { toLocalDate } from "@/domain/localDate";
+import { addWords, advanceDays, getWord, openSession } from "@test/session";
 
 import { getLearnedWeeks, getStreak } from "../progressQueries";
 

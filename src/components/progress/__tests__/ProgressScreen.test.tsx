@@ -1,8 +1,8 @@
-import { openTab, press, renderApp } from "@test/renderApp";
-import { addWords, advanceDays } from "@test/session";
 import { screen } from "@testing-library/react-native";
 
 import type { UserServices } from "@/services/userServices";
+import { openTab, press, renderApp } from "@test/renderApp";
+import { addWords, advanceDays } from "@test/session";
 
 /** Leaves "candid" Learned today and "blunt" New. */
 async function seedLearnedWord(services: UserServices) {

@@ -1,10 +1,10 @@
-import { createFakeAdapters } from "@test/fakes/fakeAdapters";
-import { advanceApp, launchApp, press, renderApp, typeText } from "@test/renderApp";
-import { addWords, advanceDays, openSession } from "@test/session";
 import { act, screen } from "@testing-library/react-native";
 
 import type { NotificationPermission } from "@/platform/reminderScheduler";
 import { RESCHEDULE_DELAY_MS } from "@/services/reminderService";
+import { createFakeAdapters } from "@test/fakes/fakeAdapters";
+import { advanceApp, launchApp, press, renderApp, typeText } from "@test/renderApp";
+import { addWords, advanceDays, openSession } from "@test/session";
 
 const OFFER_TEXT = /Can Earword remind you/;
 const DENIED_TEXT = /Notifications are off/;
