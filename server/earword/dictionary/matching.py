@@ -14,11 +14,13 @@ from earword.dictionary.lookup_keys import (
 )
 from earword.dictionary.schemas import PartOfSpeech
 from earword.dictionary.spelling_variants import propose_spelling_variants
+from earword.dictionary.word_forms import find_headword_spans
 from earword.dictionary.wordnet import WordNet, WordNetSense
 
 MAX_KEY_LENGTH = 60
 # An inflected form that is tagged this often as a word of its own ("meeting") is that word.
 MIN_INDEPENDENT_TAG_COUNT = 6
+PREPOSITIONS = frozenset({"about", "at", "by", "for", "from", "in", "of", "on", "to", "with"})
 
 PartsOfSpeech = frozenset[PartOfSpeech]
 
@@ -42,7 +44,17 @@ class Matcher:
                 return Match(
                     match.target, match.preferred_parts_of_speech or prefix_parts_of_speech
                 )
-        return None
+        return self._match_without_preposition(key)
+
+    def _match_without_preposition(self, key: str) -> Match | None:
+        """Match "aware of" to "aware", if that entry shows the word with that preposition."""
+        remainder, _, last_token = key.rpartition(" ")
+        match = self.find_match(remainder) if remainder and last_token in PREPOSITIONS else None
+        if match is None or not isinstance(match.target, StoredEntry):
+            return None
+        phrase = f"{match.target.headword} {last_token}"
+        collocations = [text for sense in match.target.senses for text in sense.collocations]
+        return match if any(find_headword_spans(phrase, text) for text in collocations) else None
 
     def _match_key(self, key: str) -> Match | None:
         if entry := self._find_entry(key):

@@ -43,6 +43,7 @@ ENTRIES = [
             "The orchids are thriving on my kitchen shelf.",
             "She thrived once she had her own team.",
         ),
+        collocations=("thrive on pressure", "continue to thrive"),
         usage_note="You thrive on pressure, not with it.",
         dialogue=("How is the new shop doing?", "It is thriving."),
     ),
