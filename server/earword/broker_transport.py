@@ -23,5 +23,6 @@ class PostgresTransport(sqlalchemy.Transport):
 
     def establish_connection(self) -> Self:
         """Fail while the database is down, so that Celery waits between attempts."""
+        assert self.client is not None
         psycopg.connect(str(self.client.hostname), connect_timeout=CONNECT_TIMEOUT_SEC).close()
         return super().establish_connection()
