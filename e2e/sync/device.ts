@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-
 import { createApiClient, readBody } from "@/api/client";
 import type { Adapters } from "@/platform/adapters";
 import { LessonService } from "@/services/lessonService";

@@ -5,7 +5,6 @@ import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { advanceApp, openTab, press, renderApp, setOnline } from "@test/renderApp";
 import { addWords, advanceTime, createLesson } from "@test/session";
 
-
 import * as lessonLabels from "../lessonLabels";
 
 const TITLE = "Blunt, candid and 1 more";

@@ -3,7 +3,6 @@ import { openPhone, openPhoneWithLesson } from "@test/downloads";
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { advanceTime, createLesson } from "@test/session";
 
-
 import { RETRY_DELAY_MS } from "../downloadQueue";
 
 describe("a download", () => {

@@ -2,7 +2,6 @@ import { getLesson } from "@/storage/lessonRepository";
 import { openPhone, openPhoneWithLesson } from "@test/downloads";
 import { advanceTime, createLesson } from "@test/session";
 
-
 import { RETRY_DELAY_MS } from "../downloadQueue";
 
 describe("a failure", () => {
