@@ -34,6 +34,7 @@ ENTRIES = [
         for headword in headwords
     ),
     build_entry("give someone a hand", "phrase"),
+    build_entry("rely", "verb", collocations=("rely on luck", "rely heavily")),
     build_entry("record", "noun", "verb"),
     build_entry(
         "thrive",
@@ -43,7 +44,6 @@ ENTRIES = [
             "The orchids are thriving on my kitchen shelf.",
             "She thrived once she had her own team.",
         ),
-        collocations=("thrive on pressure", "continue to thrive"),
         usage_note="You thrive on pressure, not with it.",
         dialogue=("How is the new shop doing?", "It is thriving."),
     ),
