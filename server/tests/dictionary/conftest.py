@@ -34,7 +34,7 @@ ENTRIES = [
         for headword in headwords
     ),
     build_entry("give someone a hand", "phrase"),
-    build_entry("rely", "verb", collocations=("rely on luck", "rely heavily")),
+    build_entry("excel", "verb", collocations=("excel in sport", "truly excel")),
     build_entry("record", "noun", "verb"),
     build_entry(
         "thrive",

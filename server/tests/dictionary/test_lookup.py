@@ -121,11 +121,11 @@ def test_pronouns_and_placeholders_vary(small_dictionary, query, expected_headwo
 
 
 def test_final_preposition_of_a_collocation_is_optional(small_dictionary):
-    assert small_dictionary.look_up("relied on").headword == "rely"
+    assert small_dictionary.look_up("excelled in").headword == "excel"
 
 
 def test_other_final_preposition_has_no_entry(small_dictionary):
-    assert small_dictionary.look_up("rely about") is None
+    assert small_dictionary.look_up("excel about") is None
 
 
 def test_exact_headword_wins_over_a_lemma(small_dictionary):
