@@ -8,6 +8,8 @@ const BROWSER_NOTICE_PATTERN = /^Failed to load resource|^WebSocket|GL Driver Me
 /** Fails a test in which the app logs a warning or an error. */
 export const test = baseTest.extend({
   async page({ page }, runTest) {
+    // Without Fast Refresh, saving a file during a run cannot reload the page.
+    await page.routeWebSocket(/\/(hot|message)$/, () => {});
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.message));
     page.on("console", (message) => {
