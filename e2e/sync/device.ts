@@ -32,7 +32,8 @@ export async function openDevice(apiUrl: string, loginName: string) {
   const { token, user } = await readBody(createApiClient(http).POST("/auth/signin", { body }));
   const api = createApiClient(http, {
     getToken: () => token,
-    onRejected() {},
+    onTokenExpired() {},
+    onAccountDeleted() {},
     signal: new AbortController().signal,
   });
   const adapters = {

@@ -13,9 +13,10 @@ const errorBodySchema = z.object({ code: z.string().nullable() }).catch({ code: 
 
 export type ApiClient = Client<paths>;
 
-export interface Credentials {
+interface Credentials {
   getToken(): string;
-  onRejected(status: 401 | 410): void;
+  onTokenExpired(): void;
+  onAccountDeleted(): void;
   /** Aborts every request when the session closes. */
   signal: AbortSignal;
 }
@@ -31,13 +32,16 @@ export function createApiClient(http: HttpTransport, credentials?: Credentials):
   });
   client.use({
     onRequest({ request }) {
-      if (credentials) request.headers.set("Authorization", `Bearer ${credentials.getToken()}`);
+      if (credentials) request.headers.set("Authorization", buildAuthorization(credentials));
     },
-    async onResponse({ response, schemaPath }) {
+    async onResponse({ request, response, schemaPath }) {
       if (response.ok) return;
       const { code } = errorBodySchema.parse(await response.json().catch(() => null));
-      if (response.status === 401) credentials?.onRejected(401);
-      if (response.status === 410 && code === "account_deleted") credentials?.onRejected(410);
+      if (response.status === 410 && code === "account_deleted") credentials?.onAccountDeleted();
+      // A 401 for a token that was replaced during the request says nothing about the new one.
+      if (response.status === 401 && credentials && hasCurrentToken(request, credentials)) {
+        credentials.onTokenExpired();
+      }
       throw new ApiError(response.status, code, schemaPath);
     },
   });
@@ -52,4 +56,12 @@ export async function readBody<Body>(pendingResult: Promise<{ data?: Body }>): P
   } catch (error) {
     throw error instanceof ApiError ? error : new NetworkError(error);
   }
+}
+
+function buildAuthorization(credentials: Credentials): string {
+  return `Bearer ${credentials.getToken()}`;
+}
+
+function hasCurrentToken(request: Request, credentials: Credentials): boolean {
+  return request.headers.get("Authorization") === buildAuthorization(credentials);
 }

@@ -20,7 +20,7 @@ export interface ServiceContext {
 export interface BackgroundService {
   /** Must not wait for the network: the first screen waits for it. */
   start(): Promise<void> | void;
-  /** Resolves once the service no longer uses the database. */
+  /** Resolves once the service no longer uses the database. Also runs after a failed launch. */
   stop(): Promise<void> | void;
   /** Removes the learner's data outside the database. Runs after `stop`. */
   eraseData?(): Promise<void> | void;

@@ -19,7 +19,12 @@ export class Database {
 
   static async open(driver: SqlDriver, userId: string): Promise<Database> {
     const database = new Database(await driver.open(getFileName(userId)));
-    await database.write([], (sql) => migrateDatabase(sql));
+    try {
+      await database.write([], (sql) => migrateDatabase(sql));
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
     return database;
   }
 
@@ -55,7 +60,8 @@ export class Database {
       await this.connection.execute("COMMIT");
       return result;
     } catch (error) {
-      await this.connection.execute("ROLLBACK");
+      // On a full disk SQLite has rolled back already, and ROLLBACK's error would hide the cause.
+      await Promise.allSettled([this.connection.execute("ROLLBACK")]);
       throw error;
     }
   }

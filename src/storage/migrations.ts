@@ -99,6 +99,8 @@ export async function migrateDatabase(
   if (version > scripts.length) {
     throw new Error(`Database version ${version} is above supported version ${scripts.length}`);
   }
+  // Setting user_version is a write, which would keep the app from opening on a full disk.
+  if (version === scripts.length) return;
   for (const script of scripts.slice(version)) await sql.execute(script);
   await sql.execute(`PRAGMA user_version = ${scripts.length}`);
 }

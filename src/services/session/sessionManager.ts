@@ -55,17 +55,24 @@ export class SessionManager {
 
   async signOut(): Promise<void> {
     if (!this.session) return;
+    const { getToken, userId } = this.session.services;
     // Not awaited: signing out must work offline, and an unrevoked session expires by itself.
-    const headers = { Authorization: `Bearer ${this.session.services.getToken()}` };
+    const headers = { Authorization: `Bearer ${getToken()}` };
     const api = createApiClient(this.adapters.http);
     readBody(api.POST("/auth/signout", { headers })).catch(logUnexpectedError);
-    await this.eraseSession();
+    await this.eraseSession(userId);
   }
 
   async deleteAccount(): Promise<void> {
-    if (!this.session) return;
-    await readBody(this.session.services.api.DELETE("/account"));
-    await this.eraseSession();
+    const { session } = this;
+    if (!session) return;
+    try {
+      await readBody(session.services.api.DELETE("/account"));
+    } catch (error) {
+      // A repeated request gets 410, and another request's 410 aborts this one.
+      if (!session.isAccountDeleted()) throw error;
+    }
+    await this.eraseSession(session.services.userId);
   }
 
   /** Stops the services and keeps all data. */
@@ -81,7 +88,12 @@ export class SessionManager {
     }
     // The previous learner's database stays, with its outbox, until that learner returns.
     await this.closeSession();
-    await this.openSession(storedSession);
+    try {
+      await this.openSession(storedSession);
+    } catch (error) {
+      this.store.setState({ status: "signedOut" }, true);
+      throw error;
+    }
   }
 
   private async openSession(storedSession: StoredSession): Promise<void> {
@@ -90,8 +102,8 @@ export class SessionManager {
       toasts: this.toasts,
       storedSession,
       onAccountDeleted: () => {
-        this.eraseSession()
-          .then(() => this.toasts.show("This account was deleted."))
+        this.eraseSession(storedSession.userId)
+          .then((isErased) => isErased && this.toasts.show("This account was deleted."))
           .catch(logUnexpectedError);
       },
     });
@@ -107,17 +119,19 @@ export class SessionManager {
     this.toasts.dismiss();
   }
 
-  private eraseSession(): Promise<void> {
+  /** Resolves to false, and erases nothing, when `userId` is no longer the signed-in learner. */
+  private eraseSession(userId: string): Promise<boolean> {
     return this.transitions.add(async () => {
-      const session = this.session;
-      if (!session) return;
+      const { session } = this;
+      if (session?.services.userId !== userId) return false;
       await this.closeSession();
+      await session.eraseData().catch(logUnexpectedError);
       try {
-        await session.eraseData();
-      } finally {
         await deleteStoredSession(this.adapters.secretStore);
+      } finally {
         this.store.setState({ status: "signedOut" }, true);
       }
+      return true;
     });
   }
 }

@@ -8,9 +8,10 @@ const storedSessionSchema = z.object({ token: z.string(), userId: z.string() });
 
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
+/** The iOS keychain survives a reinstall, so a value of another shape counts as no session. */
 export async function readStoredSession(secretStore: SecretStore): Promise<StoredSession | null> {
   const json = await secretStore.get(SESSION_KEY);
-  return json === null ? null : storedSessionSchema.parse(JSON.parse(json));
+  return json === null ? null : (storedSessionSchema.safeParse(JSON.parse(json)).data ?? null);
 }
 
 export function writeStoredSession(

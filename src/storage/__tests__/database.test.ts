@@ -47,3 +47,27 @@ test("concurrent writes run in series", async () => {
 
   expect(await database.read((sql) => getValue(sql, COUNTER))).toBe(3);
 });
+
+test("a write that fills the disk rejects with that cause and leaves the database usable", async () => {
+  const database = await Database.open(new SqlJsDriver(), "user");
+  await database.read((sql) => sql.execute("PRAGMA max_page_count = 1"));
+
+  const write = database.write([], async (sql) => {
+    await setValue(sql, COUNTER, 1);
+    await sql.run("INSERT INTO stored_values VALUES ('large', zeroblob(1000000))");
+  });
+
+  await expect(write).rejects.toThrow("disk is full");
+  expect(await database.write([], (sql) => getValue(sql, COUNTER))).toBe(0);
+});
+
+test("a database that fails to migrate is closed", async () => {
+  const driver = new SqlJsDriver();
+  const sql = await driver.open("earword-user.db");
+  await sql.execute("PRAGMA user_version = 99");
+  await sql.close();
+
+  await expect(Database.open(driver, "user")).rejects.toThrow("version 99");
+
+  expect(driver.openConnections.size).toBe(0);
+});
