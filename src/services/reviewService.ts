@@ -1,3 +1,4 @@
+import type { WordRecord } from "@/api/types";
 import { toLocalDate } from "@/domain/localDate";
 import {
   applyReviewEvent,
@@ -18,18 +19,12 @@ export class ReviewService {
   constructor(private readonly context: Pick<ServiceContext, "adapters" | "database">) {}
 
   /** Resolves to the recorded event, or null when the word has been deleted. */
-  async recordAnswer(wordId: string, answer: ReviewAnswer): Promise<ReviewEvent | null> {
-    const [event = null] = await this.context.database.write(["words", "outbox"], (sql) =>
-      this.appendEvents(sql, [wordId], answer),
-    );
-    return event;
+  recordAnswer(wordId: string, answer: ReviewAnswer): Promise<ReviewEvent | null> {
+    return this.recordEvent(wordId, answer);
   }
 
-  async resetWord(wordId: string): Promise<ReviewEvent | null> {
-    const [event = null] = await this.context.database.write(["words", "outbox"], (sql) =>
-      this.appendEvents(sql, [wordId], "reset"),
-    );
-    return event;
+  resetWord(wordId: string): Promise<ReviewEvent | null> {
+    return this.recordEvent(wordId, "reset");
   }
 
   undoEvent(event: ReviewEvent): Promise<void> {
@@ -51,9 +46,7 @@ export class ReviewService {
     const localDate = toLocalDate(now);
     const earlierEvents = await getReviewEventsByWordId(sql, wordIds);
     const updates = (await getWords(sql, wordIds)).map(({ id: wordId, schedule }) => {
-      // A new event must sort after the word's history, even when the clock has gone back.
-      const minTimesMs = (earlierEvents.get(wordId) ?? []).map((event) => event.atMs + 1);
-      const atMs = Math.max(now.getTime(), ...minTimesMs);
+      const atMs = Math.max(now.getTime(), getMinEventTimeMs(earlierEvents.get(wordId)));
       const event = { id: createId(), wordId, type, atMs, localDate, targetEventId };
       return { wordId, event, schedule: applyReviewEvent(schedule, event) };
     });
@@ -63,17 +56,35 @@ export class ReviewService {
     return events;
   }
 
-  /** Gives a word without reviews the history of another, inside the caller's write. */
-  async copyHistory(sql: SqlExecutor, sourceWordId: string, targetWordId: string): Promise<void> {
-    const { createId } = this.context.adapters;
-    const eventsByWordId = await getReviewEventsByWordId(sql, [sourceWordId, targetWordId]);
-    if (eventsByWordId.get(targetWordId)?.length) return;
-    const sourceEvents = getEffectiveEvents(eventsByWordId.get(sourceWordId) ?? []);
-    await this.saveEvents(
-      sql,
-      sourceEvents.map((event) => ({ ...event, id: createId(), wordId: targetWordId })),
-    );
+  /** Gives `targetWordId` the schedule of `source`, inside the caller's write. */
+  async copyHistory(sql: SqlExecutor, source: WordRecord, targetWordId: string): Promise<void> {
+    const eventsByWordId = await getReviewEventsByWordId(sql, [source.id, targetWordId]);
+    const sourceEvents = getEffectiveEvents(eventsByWordId.get(source.id) ?? []);
+    if (!sourceEvents[0]) return;
+    // Without the source's first due date, the replay would treat its answers as practice.
+    const resetEvent: ReviewEvent = {
+      ...sourceEvents[0],
+      type: "reset",
+      localDate: source.createdLocalDate,
+    };
+    let minAtMs = getMinEventTimeMs(eventsByWordId.get(targetWordId));
+    const copiedEvents = [resetEvent, ...sourceEvents].map((event) => {
+      const atMs = Math.max(event.atMs, minAtMs);
+      minAtMs = atMs + 1;
+      return { ...event, id: this.context.adapters.createId(), wordId: targetWordId, atMs };
+    });
+    await this.saveEvents(sql, copiedEvents);
     await replaySchedules(sql, [targetWordId]);
+  }
+
+  private async recordEvent(
+    wordId: string,
+    type: ReviewEvent["type"],
+  ): Promise<ReviewEvent | null> {
+    const [event = null] = await this.context.database.write(["words", "outbox"], (sql) =>
+      this.appendEvents(sql, [wordId], type),
+    );
+    return event;
   }
 
   private async saveEvents(sql: SqlExecutor, events: ReviewEvent[]): Promise<void> {
@@ -84,4 +95,9 @@ export class ReviewService {
       events.map((event) => buildAddEventOperation(createId(), event)),
     );
   }
+}
+
+/** A new event must sort after its word's `earlierEvents`, even when the clock has gone back. */
+function getMinEventTimeMs(earlierEvents: ReviewEvent[] = []): number {
+  return Math.max(0, ...earlierEvents.map((event) => event.atMs + 1));
 }

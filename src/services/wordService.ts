@@ -69,7 +69,7 @@ export class WordService {
       }
       if (result.addedWordIds.length > 0) {
         await this.saveFields(sql, newWordId, { editedDefinition, editedExamples });
-        await this.reviews.copyHistory(sql, wordId, newWordId);
+        await this.reviews.copyHistory(sql, record, newWordId);
       }
       await this.setDeleted(sql, wordId, true);
       return newWordId;

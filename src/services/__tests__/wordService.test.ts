@@ -81,3 +81,35 @@ test("a review sorts after the word's history when the clock has gone back", asy
 
   expect(secondEvent!.atMs).toBeGreaterThan(firstEvent!.atMs);
 });
+
+describe("replacing the spelling keeps the schedule", () => {
+  async function addReviewedWord() {
+    const { services } = await openSession();
+    const lessonId = await createLesson(services);
+    const wordId = services.words.getWordId("blunt");
+    await services.lessons.completeLesson(lessonId);
+    for (const dayCount of [1, 1, 3]) {
+      advanceDays(dayCount);
+      await services.reviews.recordAnswer(wordId, "knew");
+    }
+    const { stage, reps, dueDate } = (await getWord(services, "blunt"))!.schedule;
+    return { services, wordId, expectedSchedule: { stage, reps, dueDate } };
+  }
+
+  test("of a word that was first heard in a lesson", async () => {
+    const { services, wordId, expectedSchedule } = await addReviewedWord();
+
+    await services.words.replaceSpelling(wordId, "bluntly");
+
+    expect((await getWord(services, "bluntly"))?.schedule).toMatchObject(expectedSchedule);
+  });
+
+  test("when the learner changes it back", async () => {
+    const { services, wordId, expectedSchedule } = await addReviewedWord();
+    const newWordId = await services.words.replaceSpelling(wordId, "bluntly");
+
+    await services.words.replaceSpelling(newWordId, "blunt");
+
+    expect((await getWord(services, "blunt"))?.schedule).toMatchObject(expectedSchedule);
+  });
+});
