@@ -2,7 +2,6 @@ import { useMutation } from "@tanstack/react-query";
 
 import type { Stage } from "@/domain/schedule";
 import type { Word } from "@/domain/word";
-import { logUnexpectedError } from "@/services/backgroundTask";
 import {
   countDueWords,
   countWordsByStage,
@@ -68,12 +67,13 @@ export function useSuggestedWords(limit: number): Word[] | undefined {
 /** Returns a function that deletes a word and offers Undo. */
 export function useDeleteWord(): (word: Pick<Word, "id" | "text">) => void {
   const { toasts, words } = useServices();
+  const restoreWord = useMutation({ mutationFn: (wordId: string) => words.restoreWord(wordId) });
   return useMutation({
     mutationFn: (word: Pick<Word, "id" | "text">) => words.deleteWord(word.id),
     onSuccess: (_result, word) =>
       toasts.show(`Deleted “${word.text}”`, {
         label: "Undo",
-        onPress: () => void words.restoreWord(word.id).catch(logUnexpectedError),
+        onPress: () => restoreWord.mutate(word.id),
       }),
   }).mutate;
 }
