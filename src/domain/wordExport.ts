@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 
 import { STAGE_LABELS } from "./formatting";
+import { MAX_FILE_SIZE_BYTES } from "./import/decoding";
 import { FORMULA_PREFIX } from "./import/formulaEscaping";
 import type { Word } from "./word";
 
@@ -9,6 +10,17 @@ const BYTE_ORDER_MARK = "\ufeff";
 
 /** Note precedes Definition because an import keeps the first such column as the note. */
 const FIELDS = ["Word", "Note", "Definition", "Stage", "Added"];
+
+/** Returns one CSV text, or several if one would be too large to import again. */
+export function buildWordsCsvParts(words: Word[]): string[] {
+  const csv = buildWordsCsv(words);
+  const partCount = Math.ceil(new TextEncoder().encode(csv).length / MAX_FILE_SIZE_BYTES);
+  if (partCount === 1 || words.length === 1) return [csv];
+  const partLength = Math.ceil(words.length / partCount);
+  return Array.from({ length: Math.ceil(words.length / partLength) }, (_, index) =>
+    words.slice(index * partLength, (index + 1) * partLength),
+  ).flatMap(buildWordsCsvParts);
+}
 
 export function buildWordsCsv(words: Word[]): string {
   const data = words.map((word) => [

@@ -3,7 +3,7 @@ import { type Extraction, extractWords, MAX_IMPORT_WORD_COUNT } from "@/domain/i
 import { parseWordFile } from "@/domain/import/parseWordFile";
 import type { ImportedWord, WordFile } from "@/domain/import/types";
 import { toLocalDate } from "@/domain/localDate";
-import { buildWordsCsv } from "@/domain/wordExport";
+import { buildWordsCsvParts } from "@/domain/wordExport";
 import { insertImportBatch } from "@/storage/importBatchRepository";
 import { getSavedTexts } from "@/storage/savedTextQueries";
 import { getAllWords } from "@/storage/wordQueries";
@@ -72,10 +72,14 @@ export class WordFileService {
     });
   }
 
+  /** Opens the share sheet once for each part of the export. */
   async exportWords(): Promise<void> {
     const { adapters, database } = this.context;
-    const words = await database.read(getAllWords);
-    const fileName = `earword-words-${toLocalDate(adapters.getNow())}.csv`;
-    await adapters.documentExchange.shareCsv(fileName, buildWordsCsv(words));
+    const parts = buildWordsCsvParts(await database.read(getAllWords));
+    const baseName = `earword-words-${toLocalDate(adapters.getNow())}`;
+    for (const [index, csv] of parts.entries()) {
+      const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : "";
+      await adapters.documentExchange.shareCsv(`${baseName}${suffix}.csv`, csv);
+    }
   }
 }

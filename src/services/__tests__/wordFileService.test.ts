@@ -1,3 +1,5 @@
+import { TOPICS } from "@/data/topics";
+import { readTexts } from "@/domain/import/__tests__/readFile";
 import { getRecentImportBatches } from "@/storage/importBatchRepository";
 import { addWords, getWord, openSession } from "@test/session";
 
@@ -39,4 +41,18 @@ test("an export leaves out deleted words and imports on another phone with its n
   });
   expect(await getWord(otherServices, "thrive")).toMatchObject({ note: null });
   expect(await getWord(otherServices, "blunt")).toBeUndefined();
+});
+
+test("an export above the import size limit is shared in parts that all import", async () => {
+  const { adapters, services } = await openSession();
+  adapters.networkMonitor.setState({ isOnline: false });
+  const texts = [...new Set(TOPICS.flatMap((topic) => topic.words.map((word) => word.text)))];
+  const note = "字".repeat(500);
+  await services.words.addWords(texts.map((text) => ({ text, note, source: "import" })));
+
+  await services.wordFiles.exportWords();
+
+  const { sharedFiles } = adapters.documentExchange;
+  expect(sharedFiles).toHaveLength(2);
+  expect(sharedFiles.flatMap((file) => readTexts(file.text))).toHaveLength(texts.length);
 });
