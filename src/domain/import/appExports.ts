@@ -2,11 +2,13 @@ import { buildTable } from "./columns";
 import { parseRows } from "./delimitedRows";
 import { getFilledCells } from "./headerRow";
 import { getLabelRole } from "./labels";
+import { MAX_CELL_LENGTH } from "./markup";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { SkippedRow, SourceLine, TableRow, WordFile } from "./types";
 
 const TRANSLATE_COLUMN_COUNT = 4;
 const ANKI_DIRECTIVE = /^#(separator|html|columns|tags|deck|notetype|\w+ column|if matches):(.*)$/;
+const CLOZE_DELETION = /\{\{c\d+::([^{}:]*)/g;
 const ANKI_DELIMITERS: Record<string, string> = {
   colon: ":",
   comma: ",",
@@ -40,7 +42,7 @@ export function readAnkiExport(lines: SourceLine[]): WordFile | null {
     cells: selectFields(row.cells),
   }));
   const header = selectFields(directives.get("columns")?.split(delimiter) ?? []);
-  return { tables: [buildTable(header, rows)], skippedRows: [] };
+  return { tables: [buildTable(header, rows.flatMap(splitClozeDeletions))], skippedRows: [] };
 }
 
 /** Google Translate's rows are: source language, target language, source text, translation. */
@@ -59,6 +61,14 @@ export function readTranslateExport(rows: TableRow[]): WordFile | null {
     }
   }
   return { tables: [buildTable(["English", "Translation"], translationRows)], skippedRows };
+}
+
+/** A cloze note's words are its deletions, not the sentence around them. */
+function splitClozeDeletions(row: TableRow): TableRow[] {
+  const [text = "", extraText = ""] = row.cells;
+  const deletions = [...text.slice(0, MAX_CELL_LENGTH).matchAll(CLOZE_DELETION)];
+  if (deletions.length === 0) return [row];
+  return deletions.map(([, word = ""]) => ({ ...row, cells: [word, extraText || text] }));
 }
 
 function findEnglishIndex(cells: string[]): number {

@@ -1,19 +1,19 @@
 import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
 import { getLabelRole, isWordRole, type LabelRole, mentionsEnglish } from "./labels";
+import {
+  getForeignRatio,
+  getKnownRatio,
+  lacksEnglishWords,
+  MIN_FOREIGN_RATIO,
+  MIN_KNOWN_RATIO,
+} from "./language";
 import { getMatchRatio, MAX_COLUMN_COUNT, SAMPLE_SIZE } from "./sampling";
 import type { Table, TableRow } from "./types";
 
 /** An earlier column is preferred unless it scores below this fraction of the best score. */
 const EARLIER_COLUMN_RATIO = 0.7;
-/** Added to the row count, so that two or three unusual words cannot mark a column as foreign. */
-const FOREIGN_RATIO_SMOOTHING = 3;
-export const MIN_FOREIGN_RATIO = 0.4;
 /** A column of phrases is more likely to hold definitions than a column of single words. */
 const PHRASE_PENALTY = 0.3;
-
-/** Spellings that are common in other Latin-script languages and rare in English. */
-const FOREIGN_SPELLING =
-  /[^ -~]|(?:[aiou]|[ai]r|[^e]en|ung|[hk]eit|eu[rx]|m[ae]k|dad|ny)$|sz|cz|rz|sch|ij|aa|uu|^(?:der|die|das|el|la|le|les|il|une?) /i;
 
 type TableContent = Pick<Table, "header" | "rows">;
 
@@ -47,12 +47,6 @@ export function findNoteColumnIndex(table: Table, wordColumnIndex: number): numb
   );
 }
 
-/** Estimates the fraction of `words` that are not English, from their spelling. */
-export function getForeignRatio(words: string[]): number {
-  const foreignCount = words.filter((word) => FOREIGN_SPELLING.test(word)).length;
-  return foreignCount / (words.length + FOREIGN_RATIO_SMOOTHING);
-}
-
 function findWordColumnIndex(table: TableContent): number {
   const roles = table.header.map(getLabelRole);
   const labelledIndex = [roles.indexOf("english"), roles.findIndex(isWordRole)].find(
@@ -65,24 +59,30 @@ function findWordColumnIndex(table: TableContent): number {
     getForeignRatio(sampleColumn(table, index)) >= MIN_FOREIGN_RATIO;
   if (labelledIndex !== undefined && !isOwnLanguage(labelledIndex)) return labelledIndex;
 
-  const scores = getColumnIndexes(table).map((index) =>
-    roles[index] === "metadata" ? 0 : scoreWordColumn(sampleColumn(table, index)),
+  const columns = getColumnIndexes(table).map((index) =>
+    roles[index] === "metadata" ? [] : getDistinctWords(sampleColumn(table, index)),
   );
+  const scores = columns.map(scoreWordColumn);
   const minScore = Math.max(0, ...scores) * EARLIER_COLUMN_RATIO;
-  return Math.max(
-    0,
-    scores.findIndex((score) => score >= minScore),
+  const candidates = columns
+    .map((words, index) => ({ words, index }))
+    .filter(({ index }) => (scores[index] ?? 0) >= minScore);
+  const [firstCandidate] = candidates;
+  if (!firstCandidate) return 0;
+  if (!lacksEnglishWords(firstCandidate.words)) return firstCandidate.index;
+  return (candidates.find(({ words }) => getKnownRatio(words) >= MIN_KNOWN_RATIO) ?? firstCandidate)
+    .index;
+}
+
+function getDistinctWords(cells: string[]): string[] {
+  return [...new Set(cells.map((cell) => splitEntry(cell).word))].filter(
+    (word) => word.length > 1 && isWord(word) && !isGrammarLabel(word),
   );
 }
 
-/** Counts distinct valid words, so that categories and parts of speech score low. */
-function scoreWordColumn(cells: string[]): number {
-  const words = [...new Set(cells.map((cell) => splitEntry(cell).word))].filter(
-    (word) => word.length > 1 && isWord(word) && !isGrammarLabel(word),
-  );
-
+/** `words` are distinct and valid, so that categories and parts of speech score low. */
+function scoreWordColumn(words: string[]): number {
   const phraseRatio = getMatchRatio(words, (word) => word.includes(" "));
-
   return words.length * (1 - getForeignRatio(words)) * (1 - phraseRatio * PHRASE_PENALTY);
 }
 

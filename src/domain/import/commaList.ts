@@ -1,6 +1,8 @@
-import { buildTable, getForeignRatio, MIN_FOREIGN_RATIO } from "./columns";
+import { buildTable } from "./columns";
 import { isGrammarLabel, isWord, splitEntry } from "./entryText";
-import { findHeaderIndex, getFilledCells } from "./headerRow";
+import { findHeaderIndex, getFilledCells, skipHeading } from "./headerRow";
+import { isCategory, isTitle } from "./labels";
+import { getForeignRatio, MIN_FOREIGN_RATIO } from "./language";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { TableRow, WordFile } from "./types";
 
@@ -11,11 +13,20 @@ const MIN_MEAN_ITEMS_PER_LINE = 2.5;
 
 /** Returns null unless every cell is an entry, as in "resilient, candid, leverage". */
 export function readCommaList(rows: TableRow[]): WordFile | null {
-  if (!isCommaList(rows.slice(0, SAMPLE_SIZE))) return null;
-  const itemRows = rows.flatMap((row) =>
+  const listRows = rows.filter((row) => !isHeadingRow(row));
+  if (!isCommaList(listRows.slice(0, SAMPLE_SIZE))) return null;
+  const itemRows = listRows.flatMap((row) =>
     getFilledCells(row).map((cell) => ({ lineNumber: row.lineNumber, cells: [cell] })),
   );
-  return { tables: [buildTable([], itemRows)], skippedRows: [] };
+  const skippedRows = rows.filter(isHeadingRow).map(skipHeading);
+  return { tables: [buildTable([], itemRows)], skippedRows };
+}
+
+function isHeadingRow({ cells }: TableRow): boolean {
+  const text = cells[0]?.trim() ?? "";
+  return (
+    cells.length === 1 && (/^#|^\*\*.*\*\*$|:$/.test(text) || isTitle(text) || isCategory(text))
+  );
 }
 
 function isCommaList(rows: TableRow[]): boolean {

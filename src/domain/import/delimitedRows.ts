@@ -28,7 +28,7 @@ export function findDelimiter(lines: SourceLine[]): string | null {
   // In a spreadsheet, a row without a meaning may have no delimiter. Prose has a space after one.
   const hasProse = sample.some((line) => /^[^,;]*[,;] /.test(line.text));
   const firstSeparators = sample
-    .filter((line) => hasProse || !isWord(line.text.trim()))
+    .filter((line) => hasProse || line.text.includes("\t") || !isWord(line.text.trim()))
     .map((line) => findFirstSeparator(line.text));
   const ratios = DELIMITERS.map((delimiter) =>
     getMatchRatio(firstSeparators, (separator) => separator === delimiter),

@@ -4,7 +4,7 @@ import { REPLACEMENT_CHARACTER } from "./decoding";
 import { findSkipReason, LIST_MARKER, splitEntry } from "./entryText";
 import { getFilledCells } from "./headerRow";
 import { stripMarkup } from "./markup";
-import type { ImportedWord, SkippedRow, Table, WordFile } from "./types";
+import type { ImportedWord, SkippedRow, Table, TableRow, WordFile } from "./types";
 
 export const MAX_IMPORT_WORD_COUNT = 500;
 
@@ -60,7 +60,7 @@ export function extractWords(file: WordFile, columnIndex: number | null = null):
       const isUndecodable = (word + note).includes(REPLACEMENT_CHARACTER);
       if (isUndecodable) result.undecodableRowCount++;
 
-      const reason = findSkipReason(word);
+      const reason = isTotalRow(word, row) ? "prose" : findSkipReason(word);
       if (reason) {
         const text = cell || getFilledCells(row).join(", ");
         result.skippedRows.push({ lineNumber: row.lineNumber, text, reason });
@@ -78,6 +78,11 @@ export function extractWords(file: WordFile, columnIndex: number | null = null):
   }
   result.skippedRows.sort((first, second) => first.lineNumber - second.lineNumber);
   return result;
+}
+
+/** True for "Total: 40 words", and false for "total: complete". */
+function isTotalRow(word: string, row: TableRow): boolean {
+  return word === "Total" && /^total \d+(?: \w+)?$/i.test(getFilledCells(row).join(" "));
 }
 
 function findLargestTable({ tables }: WordFile): Table | undefined {

@@ -1,5 +1,5 @@
 import { buildTable } from "./columns";
-import { getLabelRole, isTitle, isWordLabel, isWordRole } from "./labels";
+import { getLabelRole, isCategory, isTitle, isWordLabel, isWordRole } from "./labels";
 import { getMatchRatio, MAX_COLUMN_COUNT } from "./sampling";
 import type { SkippedRow, TableRow, WordFile } from "./types";
 
@@ -11,6 +11,7 @@ export function findHeaderIndex(rows: TableRow[]): number {
   const topRows = rows
     .slice(0, MAX_HEADER_ROW_INDEX)
     .map((row) => getFilledCells(row).slice(0, MAX_COLUMN_COUNT));
+  if (rows.length > 1 && isCategoryHeader(topRows[0] ?? [])) return 0;
   const labelledIndex = topRows.findIndex((cells, index) => {
     const roles = cells.map(getLabelRole).filter((role) => role !== null);
     const isBelowTitles = topRows.slice(0, index).every((title) => title.length < cells.length);
@@ -49,6 +50,11 @@ export function readRowsWithHeader(rows: TableRow[]): WordFile {
   return { tables: [buildTable(header, dataRows)], skippedRows };
 }
 
+/** True when each label names a list of its own, as in "Verbs, Nouns, Adjectives". */
+export function isCategoryHeader(labels: string[]): boolean {
+  return labels.length > 1 && labels.every(isCategory);
+}
+
 export function getFilledCells(row: TableRow): string[] {
   return row.cells.map((cell) => cell.trim()).filter((cell) => cell !== "");
 }
@@ -78,6 +84,6 @@ function differsFromData(row: TableRow, dataRows: TableRow[]): boolean {
   return row.cells.every(isCapitalized) && getMatchRatio(dataRows, startsInLowercase) >= 0.9;
 }
 
-function skipHeading(row: TableRow): SkippedRow {
+export function skipHeading(row: TableRow): SkippedRow {
   return { lineNumber: row.lineNumber, text: getFilledCells(row).join(", "), reason: "heading" };
 }

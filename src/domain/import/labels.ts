@@ -50,6 +50,9 @@ const TITLE =
 const IDIOM_LIKE_TITLE =
   /^(?:in other|for|at a|lost|eat|mince|have|to|famous|bucket|short|waiting|wish|to-do|shopping|mailing|come|on|in)\b/i;
 
+const CATEGORY =
+  /^(?:(?:\S+ )?(?:nouns|verbs|adjectives|adverbs|idioms|emotions|feelings|traits|skills)|academic|business|education|environment|family|finance|food|health|hobbies|jobs|meetings|money|nature|personality|politics|relationships|science|shopping|sports?|technology|travel|weather|work)(?: (?:and|&) \S+)?$/i;
+
 export function getLabelRole(text: string): LabelRole | null {
   if (text.length > MAX_LABEL_LENGTH) return null;
   const spacedText = stripMarkup(text)
@@ -84,6 +87,11 @@ export function isWordLabel(text: string): boolean {
 /** True for "My work vocabulary", "Phrasal verbs" and "Unit 3". */
 export function isTitle(text: string): boolean {
   return TITLE.test(text) && !IDIOM_LIKE_TITLE.test(text);
+}
+
+/** True for the capitalised name of a common group of words: "Emotions", "Food and drink". */
+export function isCategory(text: string): boolean {
+  return /^\p{Lu}/u.test(text) && CATEGORY.test(text);
 }
 
 function findRole(label: string): LabelRole | null {

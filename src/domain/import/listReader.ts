@@ -2,13 +2,12 @@ import { buildTable } from "./columns";
 import { splitParagraphs } from "./definitionLines";
 import { isWord } from "./entryText";
 import { MAX_HEADER_ROW_INDEX } from "./headerRow";
+import { hasCategoryLines, splitInlineWords } from "./inlineLists";
 import { getLabelRole, isTitle, isWordLabel } from "./labels";
 import { buildOutline } from "./outline";
 import { buildSkippedRow, collectEntries, isChatLine } from "./outlineEntries";
 import { getMatchRatio } from "./sampling";
 import type { OutlineNode, SkipReason, SourceLine, TableRow, WordFile } from "./types";
-
-const MIN_INLINE_WORD_COUNT = 3;
 
 interface ListLayout {
   /** The lines surround a table or a code block. */
@@ -35,12 +34,13 @@ export function readList(lines: SourceLine[], hasTable: boolean): WordFile {
     isMostlyPhrases: getMatchRatio(entries, (node) => node.word.includes(" ")) > 0.5,
   };
   const headerIndex = findHeaderLineIndex(entries);
+  const isCategorized = hasCategoryLines(entries);
   const rows: TableRow[] = [];
   entries.forEach((node, index) => {
     if (index < headerIndex) skippedRows.push(buildSkippedRow(node, "heading"));
     if (index <= headerIndex) return;
     const { lineNumber } = node;
-    const inlineWords = splitInlineWords(node);
+    const inlineWords = splitInlineWords(node, isCategorized);
     const reason = findNonEntryReason(node, index, layout);
     if (inlineWords) inlineWords.forEach((word) => rows.push({ lineNumber, cells: [word] }));
     else if (reason) skippedRows.push(buildSkippedRow(node, reason));
@@ -69,17 +69,6 @@ function findNonEntryReason(
     (isCapitalized(node) && (layout.isStructured || isSeparateTitle));
   if (!isOutsideList) return null;
   return isWord(node.word) ? "heading" : "prose";
-}
-
-/** Returns the words of "candid, blunt, thrive" or of "Verbs: thrive, dread, imply", or null. */
-function splitInlineWords(node: OutlineNode): string[] | null {
-  if (!/[,;]/.test(node.text) || isChatLine(node)) return null;
-  if (node.meaning !== "" && !isTitle(node.word)) return null;
-  const words = (node.meaning || node.word)
-    .replace(/\.$/, "")
-    .split(/[,;]/)
-    .map((word) => word.trim());
-  return words.length >= MIN_INLINE_WORD_COUNT && words.every(isWord) ? words : null;
 }
 
 function isStructured(node: OutlineNode): boolean {

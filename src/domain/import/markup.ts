@@ -1,5 +1,5 @@
 /** Bounds the cost of the patterns below on an oversized cell. */
-const MAX_CELL_LENGTH = 2000;
+export const MAX_CELL_LENGTH = 2000;
 
 const MARKUP_CHARACTERS = /[<&[{*_`\\\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/;
 

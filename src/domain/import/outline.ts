@@ -1,6 +1,6 @@
 import { findDefinitionLines } from "./definitionLines";
 import { LIST_MARKER, splitEntry } from "./entryText";
-import { getLabelRole, isWordRole } from "./labels";
+import { getLabelRole, isWordRole, type LabelRole } from "./labels";
 import type { OutlineNode, SourceLine } from "./types";
 
 const STYLE_RANKS = { plain: 10, numbered: 11, bulleted: 12 };
@@ -61,10 +61,16 @@ function parseLine({ lineNumber, text: line }: SourceLine, isAfterBlankLine: boo
     meaning,
     style: headingLevel ? "heading" : listStyle,
     rank: headingLevel ?? STYLE_RANKS[listStyle] + indent * RANKS_PER_INDENT,
-    labelRole: meaning !== "" && /[:：]/.test(item) ? getLabelRole(word) : null,
+    labelRole: meaning !== "" && /[:：]/.test(item) ? getLineLabelRole(word) : null,
     isAfterBlankLine,
     children: [],
   };
+}
+
+/** A flashcard written as two labelled lines has its word on the front. */
+function getLineLabelRole(label: string): LabelRole | null {
+  if (/^(?:q|question|front)$/i.test(label)) return "word";
+  return /^(?:a|answer|back)$/i.test(label) ? "meaning" : getLabelRole(label);
 }
 
 /** "topic: a subject" is a learner's word, unless that label recurs or is a common detail label. */

@@ -5,7 +5,7 @@ import { DETAIL_RANK } from "./outline";
 import type { OutlineNode, SkippedRow, SkipReason } from "./types";
 
 const CHAT_OPENING =
-  /^(?:Sure|Certainly|Of course|Absolutely|Okay|Great|Here(?: is| are| you go| it is|'s)|Let me know|Hope (?:this|that|these)|Good luck|Happy (?:[Ll]earning|[Ss]tudying)|Enjoy|Note|Tip)\b/;
+  /^(?:Sure|Certainly|Of course|Absolutely|Okay|Great|Here(?: is| are| you go| it is|'s)|Let me know|Hope (?:this|that|these)|Good luck|Happy (?:[Ll]earning|[Ss]tudying)|Enjoy|Note|Tip|(?:Quick|Pro|Study|Bonus|Final) [Tt]ip)\b/;
 const ADVICE_HEADING =
   /\b(?:tips?|how to (?:use|study|practi[sc]e|learn)|next steps|instructions|would you like|I can also)\b/i;
 /** The ranks of lines with the same indentation differ by at most this much. */

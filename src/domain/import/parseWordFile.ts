@@ -8,6 +8,7 @@ import { readJson } from "./jsonReader";
 import { getLabelRole, isWordRole } from "./labels";
 import { readList } from "./listReader";
 import { MAX_COLUMN_COUNT } from "./sampling";
+import { stackSideBySideLists } from "./sideBySideLists";
 import { type SourceLine, type WordFile, WordFileError } from "./types";
 
 /** Each block has its layout inferred separately, so the count bounds the parse time. */
@@ -18,7 +19,7 @@ const FRONT_MATTER =
   /^---\r?\n(?:.*\r?\n){0,10}?(?:title|tags|date|created|aliases):(?:.*\r?\n){1,20}?---/;
 const EXCEL_DIRECTIVE = /^"?sep=([,;\t|])/;
 /** Quizlet's custom export puts all cards on one line: "term,definition;term,definition". */
-const SINGLE_LINE_CARDS = /^(?![[{"])(?:[^;,\t\n\r]+[,\t][^;\n\r]+;){2}.*$/;
+const SINGLE_LINE_CARDS = /^(?![[{"])(?:[^;,\t\n\r]{1,80}(?:[,\t]| [-–] )[^;\n\r]+;){2}.*$/;
 
 /** Throws a WordFileError when the file cannot be read or has no content. */
 export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
@@ -29,7 +30,8 @@ export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
     .replace(FRONT_MATTER, (frontMatter) => frontMatter.replace(/.+/g, ""))
     .split(SINGLE_LINE_CARDS.test(text.trim()) ? ";" : LINE_BREAK)
     .map((line, index) => ({ lineNumber: index + 1, text: line }));
-  return readLines(lines);
+  const { tables, skippedRows } = readLines(lines);
+  return { tables: tables.map(stackSideBySideLists), skippedRows };
 }
 
 function readLines(lines: SourceLine[]): WordFile {

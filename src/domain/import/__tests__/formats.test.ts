@@ -34,6 +34,13 @@ describe("spreadsheets give each word its note", () => {
       "Anki directives",
       '#separator:Semicolon\n#guid column:1\nab;<i>candid</i>;honest\ncd;"put&nbsp;up with [sound:a.mp3]";accept',
     ],
+    [
+      "Anki cloze notes",
+      "#separator:tab\nBe {{c1::candid}} with me.\thonest\nI {{c1::put up with::verb}} it.\taccept",
+    ],
+    ["two lists side by side", "Word,Meaning,,Word,Meaning\ncandid,honest,,put up with,accept"],
+    ["a total row", "word,meaning\ncandid,honest\nput up with,accept\nTotal,2"],
+    ["Quizlet cards on one line with dashes", "candid - honest;put up with - accept;"],
     ["Quizlet cards on one line", "candid,honest;put up with,accept;"],
     [
       "Google Translate",
@@ -89,6 +96,9 @@ describe("lists and chat answers give each word its note", () => {
       "1. **Character**\n   - candid: honest\n2. **Daily life**\n   - put up with: accept",
     ],
     ["meanings on the next line", "1. candid\nhonest\n2. put up with\naccept"],
+    ["questions and answers", "Q: candid\nA: honest\n\nQ: put up with\nA: accept"],
+    ["card sides", "Front: candid\nBack: honest\n\nFront: put up with\nBack: accept"],
+    ["a closing tip", "- candid: honest\n- put up with: accept\n\n**Quick tip:** review daily."],
     ["paragraphs of two lines", "candid\nhonest\n\nput up with\naccept"],
     [
       "front matter",
@@ -210,6 +220,15 @@ describe("only the English words are offered", () => {
       "a header in an unknown language",
       "Neno,Maana\ncandid,wazi\nput up with,vumilia\nthrive,stawi",
     ],
+    ["German first", "ehrlich;candid\nertragen;put up with\nWachstum;thrive"],
+    ["French first", "franc,candid\nsupporter,put up with\ngrandir,thrive"],
+    ["Indonesian first", "jujur - candid\nmenahan - put up with\nberkembang - thrive"],
+    ["a category before its words", "Emotions: candid, put up with, thrive"],
+    ["a column for each category", "Adjectives\tVerbs\ncandid\tput up with\n\tthrive"],
+    ["a heading above a line with commas", "## Interviews\ncandid, put up with, thrive"],
+    ["bullets on one line", "candid • put up with • thrive"],
+    ["numbers on one line", "1. candid 2. put up with 3. thrive"],
+    ["a total line", "1. candid\n2. put up with\n3. thrive\n\nTotal: 3 words"],
     ["categories first", "Work,candid\nWork,put up with\nWork,thrive"],
     ["an unclosed quote", 'word,meaning\ncandid,"honest\nput up with,accept\nthrive,"do well"'],
   ])("%s", (_name, text) => {
@@ -226,6 +245,12 @@ describe("a word that resembles a label or a title is kept", () => {
     ["agenda – a list\ndilemma – hard choice", ["agenda", "dilemma"]],
     ["candid,honest\nEnglish,a language\nthrive,grow", ["candid", "english", "thrive"]],
     ['{"term":"a period","candid":"honest"}', ["term", "candid"]],
+    [
+      "Work: job, labour, effort\nBlunt: direct, frank, rude\nBold: brave, daring",
+      ["work", "blunt", "bold"],
+    ],
+    ["Outskirts: afueras, alrededores, periferia", ["outskirts"]],
+    ["Total: complete\nCandid: honest", ["total", "candid"]],
     ["Candid\n\nThrive\n\nBlunt", ["candid", "thrive", "blunt"]],
     ["1. Candid\n2. Thrive\nBlunt\nDread", ["candid", "thrive", "blunt", "dread"]],
   ])("%j", (text, expectedTexts) => {
@@ -255,4 +280,20 @@ test("a comma in a meaning does not start a column", () => {
 
 test("a note with unquoted commas stays whole", () => {
   expect(readNotes("word,meaning\nblunt,direct, not polite").blunt).toBe("direct, not polite");
+});
+
+test("every line of a list by category gives its words", () => {
+  const text = "- **Emotions**: elated, wistful, anxious\n- **At the airport**: layover, jet lag";
+
+  expect(readTexts(text)).toEqual(["elated", "wistful", "anxious", "layover", "jet lag"]);
+});
+
+test("rare English words stay the word column beside common synonyms", () => {
+  const text = "obsequious,humble\nquixotic,idealistic\nabjure,reject";
+
+  expect(readTexts(text)).toEqual(["obsequious", "quixotic", "abjure"]);
+});
+
+test("a short third column of a headerless TSV file is not part of the note", () => {
+  expect(readNotes("candid\thonest\tadj\nthrive\tgrow\tverb").candid).toBe("honest");
 });
