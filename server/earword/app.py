@@ -74,7 +74,6 @@ def create_app(settings: ServerSettings, adapters: ApiAdapters) -> FastAPI:
             "app_state": AppState(
                 settings=settings,
                 adapters=adapters,
-                engine=engine,
                 session_factory=create_session_factory(engine),
                 rate_limiter=RateLimiter(),
                 revision_listener=revision_listener,

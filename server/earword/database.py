@@ -25,12 +25,15 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import Engine
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, sessionmaker
 
 from earword.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = sessionmaker[Session]
 Value = TypeVar("Value")

@@ -6,10 +6,9 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from earword.database import DATABASE_UNAVAILABLE_ERRORS
 from earword.errors import (
     ApiError,
     BodyTooLargeError,
@@ -17,6 +16,7 @@ from earword.errors import (
     InvalidRequestError,
     ServiceUnavailableError,
 )
+from earword.speech import SpeechError
 
 logger = logging.getLogger(__name__)
 
@@ -41,8 +41,14 @@ def register_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=HTTPStatus(error.status_code).name.lower(), message=error.detail)
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
-    @app.exception_handler(OperationalError)
-    @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(SpeechError)
+    async def handle_speech_error(_request: Request, error: SpeechError) -> Response:
+        logger.error("Speech synthesis failed: %s", error)
+        return ServiceUnavailableError("Speech synthesis is unavailable.").build_response()
+
     async def handle_database_error(_request: Request, error: Exception) -> Response:
         logger.error("The database is unavailable: %s", error)
         return ServiceUnavailableError("The database is unavailable.").build_response()
+
+    for error_type in DATABASE_UNAVAILABLE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_error)

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from earword.dependencies import Database
+from earword.dependencies import State
 from earword.schemas import CamelModel
 
 router = APIRouter(tags=["health"])
@@ -14,8 +14,8 @@ class Health(CamelModel):
 
 
 @router.get("/health")
-def get_health(database: Database) -> Health:
+def get_health(state: State) -> Health:
     """Answer 200 while the database is reachable, and 503 otherwise."""
-    with database.begin() as session:
+    with state.session_factory.begin() as session:
         session.execute(select(1))
     return Health(status="ok")

@@ -26,8 +26,11 @@ class FakeLessonQueue:
 class FakeSpeechSynthesizer:
     def __init__(self):
         self.utterances = []
+        self.error = None
 
     def synthesize(self, utterances):
+        if self.error:
+            raise self.error
         self.utterances += utterances
         return [np.zeros(SAMPLE_RATE // 2, np.float32) for _ in utterances]
 

@@ -99,6 +99,18 @@ def test_every_private_route_requires_a_token(app, client):
             assert response.status_code == 401, path
 
 
+def test_every_private_route_refuses_a_revoked_token(learner, ready_lesson):
+    requests = build_foreign_requests(learner, ready_lesson)
+    path_values = {"word_id": ready_lesson["wordIds"][0], "lesson_id": ready_lesson["id"]}
+    learner.post("/auth/signout")
+
+    for (method, path), options in requests.items():
+        if path not in PUBLIC_PATHS:
+            response = learner.request(method, path.format(**path_values), **options)
+
+            assert response.status_code == 401, path
+
+
 def test_audio_token_opens_only_its_own_file(client, ready_lesson, other_learner, generator):
     lesson_id = other_learner.create_lesson()
     generator.generate_lesson(other_learner.id, lesson_id)

@@ -6,7 +6,7 @@ from functools import lru_cache
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import Connection, and_, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import AuthSessionRow, DeletedUserRow
@@ -17,10 +17,9 @@ SESSION_LIFETIME = timedelta(days=90)
 # Extending the expiry on every request would turn each read into a write.
 SESSION_EXTENSION_INTERVAL = timedelta(days=1)
 
-IS_NAMED_SESSION = and_(
-    AuthSessionRow.user_id == bindparam("owner_id"), AuthSessionRow.id == bindparam("session_id")
+SELECT_EXPIRY = select(AuthSessionRow.expires_at).where(
+    AuthSessionRow.user_id == bindparam("user_id"), AuthSessionRow.id == bindparam("session_id")
 )
-SELECT_EXPIRY = select(AuthSessionRow.expires_at).where(IS_NAMED_SESSION)
 
 
 @dataclass(frozen=True)
@@ -47,21 +46,24 @@ def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
     return SessionClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
-def verify_auth_session(connection: Connection, claims: SessionClaims) -> None:
-    """Raise unless the session is active, and extend its expiry."""
-    now = datetime.now(UTC)
-    parameters = {"owner_id": claims.user_id, "session_id": claims.session_id}
-    expires_at = connection.scalar(SELECT_EXPIRY, parameters)
-    if expires_at is None or expires_at <= now:
-        if connection.scalar(select(DeletedUserRow.id).filter_by(id=claims.user_id)):
+def verify_auth_session(session: Session, claims: SessionClaims) -> datetime:
+    """Return the expiry of an active session, and raise for any other."""
+    parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
+    expires_at: datetime | None = session.connection().scalar(SELECT_EXPIRY, parameters)
+    if expires_at is None or expires_at <= datetime.now(UTC):
+        if session.get(DeletedUserRow, claims.user_id):
             raise AccountDeletedError("The account was deleted.")
         raise UnauthorizedError("The session has expired or was revoked.")
-    if expires_at < now + SESSION_LIFETIME - SESSION_EXTENSION_INTERVAL:
-        connection.execute(
+    return expires_at
+
+
+def extend_auth_session(session: Session, claims: SessionClaims, expires_at: datetime) -> None:
+    extended_expires_at = datetime.now(UTC) + SESSION_LIFETIME
+    if extended_expires_at - expires_at > SESSION_EXTENSION_INTERVAL:
+        session.execute(
             update(AuthSessionRow)
-            .where(IS_NAMED_SESSION)
-            .values(expires_at=now + SESSION_LIFETIME),
-            parameters,
+            .filter_by(user_id=claims.user_id, id=claims.session_id)
+            .values(expires_at=extended_expires_at)
         )
 
 

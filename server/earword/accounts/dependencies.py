@@ -1,11 +1,20 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy.orm import Session
 
-from earword.accounts.auth_sessions import SessionClaims, decode_session_token, verify_auth_session
-from earword.dependencies import AppState, State
+from earword.accounts.auth_sessions import (
+    SessionClaims,
+    decode_session_token,
+    extend_auth_session,
+    verify_auth_session,
+)
+from earword.dependencies import AppState, get_app_state
 from earword.errors import AccountDeletedError, RateLimitedError, UnauthorizedError
 
 AUTHENTICATION_ERRORS = (UnauthorizedError, AccountDeletedError, RateLimitedError)
@@ -15,31 +24,49 @@ BearerCredentials = Annotated[
 ]
 
 
-def verify_claims(state: AppState, claims: SessionClaims) -> None:
-    # Every request runs this, so it uses a plain connection, which is cheaper than a session.
-    with state.engine.begin() as connection:
-        verify_auth_session(connection, claims)
+@dataclass(frozen=True)
+class Caller:
+    """The sender of a correctly signed token, whose session may have been revoked since.
+
+    A route must start with `with caller.begin() as session`, which checks that. A dependency with
+    a transaction of its own would add a thread switch and three round trips to every request.
+    """
+
+    state: AppState
+    claims: SessionClaims
+
+    @property
+    def user_id(self) -> UUID:
+        return self.claims.user_id
+
+    @contextmanager
+    def begin(self) -> Iterator[Session]:
+        """Open a transaction, or raise one of AUTHENTICATION_ERRORS."""
+        with self.state.session_factory.begin() as session:
+            expires_at = verify_auth_session(session, self.claims)
+            # Counted after verification, so that a revoked token cannot use up the account's limit.
+            self.count_request("requests", self.state.settings.requests_per_minute)
+            yield session
+            # Last, because account deletion locks the user's row before the session's.
+            extend_auth_session(session, self.claims, expires_at)
+
+    def authenticate(self) -> None:
+        """Do the checks of begin() before work that must not hold a database connection."""
+        with self.begin():
+            pass
+
+    def count_request(self, limit_name: str, requests_per_minute: int) -> None:
+        self.state.rate_limiter.count_request(f"{limit_name}:{self.user_id}", requests_per_minute)
 
 
-def authenticate_token(state: AppState, token: str) -> SessionClaims:
-    claims = decode_session_token(token, state.settings.secret_key)
-    verify_claims(state, claims)
-    # Counted after verification, so that a revoked token cannot use up the account's limit.
-    state.rate_limiter.count_request(f"user:{claims.user_id}", state.settings.requests_per_minute)
-    return claims
+def identify_caller(state: AppState, token: str) -> Caller:
+    return Caller(state, decode_session_token(token, state.settings.secret_key))
 
 
-def authenticate_request(state: State, credentials: BearerCredentials) -> SessionClaims:
+async def get_caller(request: Request, credentials: BearerCredentials) -> Caller:
     if credentials is None:
         raise UnauthorizedError("The Authorization header must carry a bearer token.")
-    return authenticate_token(state, credentials.credentials)
+    return identify_caller(await get_app_state(request), credentials.credentials)
 
 
-CurrentSession = Annotated[SessionClaims, Depends(authenticate_request)]
-
-
-async def get_current_user_id(claims: CurrentSession) -> UUID:
-    return claims.user_id
-
-
-CurrentUserId = Annotated[UUID, Depends(get_current_user_id)]
+CurrentCaller = Annotated[Caller, Depends(get_caller)]

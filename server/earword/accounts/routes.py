@@ -1,13 +1,13 @@
 from fastapi import APIRouter, BackgroundTasks, Request
 
 from earword.accounts.auth_sessions import create_auth_session, revoke_auth_session
-from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentSession, CurrentUserId
+from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.mail import send_deletion_confirmation
 from earword.accounts.schemas import Account, SignInRequest, SignInResponse, User
 from earword.accounts.service import build_account, delete_user
 from earword.accounts.users import get_user, lock_user, upsert_user
 from earword.audio_storage.deletions import delete_due_audio
-from earword.dependencies import Adapters, Database, State
+from earword.dependencies import State
 from earword.errors import describe_errors
 
 router = APIRouter(tags=["accounts"], responses=describe_errors(*AUTHENTICATION_ERRORS))
@@ -26,24 +26,22 @@ def sign_in(body: SignInRequest, request: Request, state: State) -> SignInRespon
 
 
 @router.post("/auth/signout", status_code=204)
-def sign_out(claims: CurrentSession, database: Database) -> None:
-    with database.begin() as session:
-        revoke_auth_session(session, claims)
+def sign_out(caller: CurrentCaller) -> None:
+    with caller.begin() as session:
+        revoke_auth_session(session, caller.claims)
 
 
 @router.get("/account")
-def get_account(user_id: CurrentUserId, database: Database) -> Account:
-    with database.begin() as session:
-        return build_account(session, get_user(session, user_id))
+def get_account(caller: CurrentCaller) -> Account:
+    with caller.begin() as session:
+        return build_account(session, get_user(session, caller.user_id))
 
 
 @router.delete("/account", status_code=204)
-def delete_account(
-    user_id: CurrentUserId, database: Database, adapters: Adapters, tasks: BackgroundTasks
-) -> None:
-    with database.begin() as session:
-        user = lock_user(session, user_id)
+def delete_account(caller: CurrentCaller, state: State, tasks: BackgroundTasks) -> None:
+    with caller.begin() as session:
+        user = lock_user(session, caller.user_id)
         delete_user(session, user)
-    if adapters.mailer and user.email:
-        tasks.add_task(send_deletion_confirmation, adapters.mailer, user.email)
-    tasks.add_task(delete_due_audio, database, adapters.audio_storage)
+    if state.adapters.mailer and user.email:
+        tasks.add_task(send_deletion_confirmation, state.adapters.mailer, user.email)
+    tasks.add_task(delete_due_audio, state.session_factory, state.adapters.audio_storage)

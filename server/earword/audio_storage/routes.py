@@ -4,7 +4,7 @@ from fastapi.responses import FileResponse
 
 from earword.audio_storage.directory import DirectoryAudioStorage
 from earword.audio_storage.storage import AUDIO_MEDIA_TYPE
-from earword.dependencies import Adapters
+from earword.dependencies import State
 from earword.errors import NotFoundError, describe_errors
 
 router = APIRouter(tags=["audio"], responses=describe_errors(NotFoundError))
@@ -16,11 +16,12 @@ router = APIRouter(tags=["audio"], responses=describe_errors(NotFoundError))
     response_class=FileResponse,
     responses={200: {"content": {AUDIO_MEDIA_TYPE: {}}}},
 )
-async def get_lesson_audio(audio_key: str, token: str, adapters: Adapters) -> FileResponse:
+async def get_lesson_audio(audio_key: str, token: str, state: State) -> FileResponse:
     """Serve a lesson's audioUrl, with range requests, when audio is stored in a directory."""
-    if not isinstance(adapters.audio_storage, DirectoryAudioStorage):
+    audio_storage = state.adapters.audio_storage
+    if not isinstance(audio_storage, DirectoryAudioStorage):
         raise NotFoundError("This server stores audio in S3.")
-    path = adapters.audio_storage.resolve_signed_path(audio_key, token)
+    path = audio_storage.resolve_signed_path(audio_key, token)
     try:
         file_status = await aiofiles.os.stat(path)
     except FileNotFoundError as error:

@@ -12,12 +12,11 @@ from pathlib import Path
 from tempfile import TemporaryDirectory, gettempdir
 from uuid import UUID
 
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from earword.audio_storage.deletions import cancel_audio_deletion
 from earword.audio_storage.storage import AudioStorage
-from earword.database import SessionFactory
+from earword.database import DATABASE_UNAVAILABLE_ERRORS, SessionFactory
 from earword.lessons.leases import (
     ABANDONED_FILE_RETENTION,
     Attempt,
@@ -60,7 +59,7 @@ class LessonGenerator:
         except AttemptSupersededError:
             logger.info("Attempt %s of lesson %s was superseded", attempt.id, lesson_id)
             self.audio_storage.delete_file(attempt.audio_key)
-        except OperationalError:
+        except DATABASE_UNAVAILABLE_ERRORS:
             # The lease expires, and the lesson is requeued once the database is back.
             raise
         except Exception as error:

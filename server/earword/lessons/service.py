@@ -9,6 +9,7 @@ from earword.accounts.models import UserRow
 from earword.audio_storage.deletions import schedule_audio_deletion
 from earword.database import is_in_ids
 from earword.errors import NotFoundError
+from earword.lessons.deadline import fail_overdue_lessons
 from earword.lessons.errors import TooFewWordsError
 from earword.lessons.leases import mark_lesson_queued
 from earword.lessons.lesson_word import MIN_LESSON_WORD_COUNT, LessonWord
@@ -38,10 +39,18 @@ def load_lessons(
     return {lesson.id: lesson for lesson in lessons}
 
 
+def find_lesson(session: Session, user_id: UUID, lesson_id: UUID) -> LessonRow | None:
+    """Return the lesson or its tombstone, after failing it if it is overdue."""
+    lesson = session.scalar(SELECT_FULL_LESSON, {"user_id": user_id, "ids": [lesson_id]})
+    if lesson and lesson.status == "generating":
+        fail_overdue_lessons(session, user_id)
+    return lesson
+
+
 def load_lesson(
     session: Session, user_id: UUID, lesson_id: UUID, *, include_deleted: bool = False
 ) -> LessonRow:
-    lesson = session.scalar(SELECT_FULL_LESSON, {"user_id": user_id, "ids": [lesson_id]})
+    lesson = find_lesson(session, user_id, lesson_id)
     if lesson is None or (lesson.is_deleted and not include_deleted):
         raise NotFoundError(f"Lesson {lesson_id} does not exist.")
     return lesson

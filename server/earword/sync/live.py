@@ -6,10 +6,10 @@ from contextlib import suppress
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
 from pydantic import ValidationError
-from sqlalchemy.exc import OperationalError
 
-from earword.accounts.auth_sessions import SessionClaims
-from earword.accounts.dependencies import authenticate_token, verify_claims
+from earword.accounts.auth_sessions import verify_auth_session
+from earword.accounts.dependencies import Caller, identify_caller
+from earword.database import DATABASE_UNAVAILABLE_ERRORS
 from earword.dependencies import AppState, State
 from earword.errors import AccountDeletedError, ApiError
 from earword.sync.schemas import LiveAuthentication
@@ -27,7 +27,7 @@ async def stream_pull_signals(websocket: WebSocket, state: State) -> None:
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
-            await relay_changes(websocket, state, await authenticate_socket(websocket, state))
+            await relay_changes(websocket, await authenticate_socket(websocket, state))
         except AccountDeletedError as error:
             # The pull's HTTP 410 makes the device erase its data.
             await websocket.send_json(PULL_MESSAGE)
@@ -36,20 +36,28 @@ async def stream_pull_signals(websocket: WebSocket, state: State) -> None:
             await websocket.close(CLOSE_CODE_OFFSET + error.status_code, error.code)
         except (TimeoutError, ValidationError):
             await websocket.close(status.WS_1008_POLICY_VIOLATION, "expected a token message")
-        except OperationalError:
+        except DATABASE_UNAVAILABLE_ERRORS:
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER, "the database is unavailable")
 
 
-async def authenticate_socket(websocket: WebSocket, state: AppState) -> SessionClaims:
+async def authenticate_socket(websocket: WebSocket, state: AppState) -> Caller:
     message = await asyncio.wait_for(websocket.receive(), AUTHENTICATION_TIMEOUT_SEC)
     if message["type"] == "websocket.disconnect":
         raise WebSocketDisconnect(message["code"])
     token = LiveAuthentication.model_validate_json(message.get("text") or "").token
-    return await run_in_threadpool(authenticate_token, state, token)
+    caller = identify_caller(state, token)
+    await run_in_threadpool(caller.authenticate)
+    return caller
 
 
-async def relay_changes(websocket: WebSocket, state: AppState, claims: SessionClaims) -> None:
-    with state.revision_listener.subscribe(claims.user_id) as change_event:
+def verify_session_is_active(caller: Caller) -> None:
+    """Unlike caller.authenticate(), this does not count as a request."""
+    with caller.state.session_factory.begin() as session:
+        verify_auth_session(session, caller.claims)
+
+
+async def relay_changes(websocket: WebSocket, caller: Caller) -> None:
+    with caller.state.revision_listener.subscribe(caller.user_id) as change_event:
         # Only receiving reveals a disconnect.
         disconnect_task = asyncio.create_task(wait_for_disconnect(websocket))
         disconnect_task.add_done_callback(lambda _task: change_event.set())
@@ -59,7 +67,7 @@ async def relay_changes(websocket: WebSocket, state: AppState, claims: SessionCl
                 await change_event.wait()
                 change_event.clear()
                 if not disconnect_task.done():
-                    await run_in_threadpool(verify_claims, state, claims)
+                    await run_in_threadpool(verify_session_is_active, caller)
         finally:
             disconnect_task.cancel()
 

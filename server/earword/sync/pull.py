@@ -57,6 +57,7 @@ SELECT_PAGE_HEADER = select(
         select_full_page_end(ReviewEventRow, REVIEW_EVENT_PAGE_SIZE),
         select_full_page_end(LessonRow, LESSON_PAGE_SIZE),
     ).label("end_revision"),
+    exists().where(is_changed(LessonRow)).label("has_changed_lesson"),
     exists().where(IS_OVERDUE).label("has_overdue_lesson"),
 ).where(UserRow.id == bindparam("user_id"))
 SELECT_WORDS_AND_EVENTS = select(
@@ -91,7 +92,8 @@ def load_page_json(session: Session, user_id: UUID, since_revision: int) -> str:
     if header.end_revision <= since_revision:
         return page.model_dump_json()
     parameters["end_revision"] = header.end_revision
-    page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
+    if header.has_changed_lesson:
+        page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
     words_json, events_json = (
         session.connection().execute(SELECT_WORDS_AND_EVENTS, parameters).one()
     )

@@ -3,11 +3,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query, Response
 
-from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentUserId
+from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.users import lock_user
 from earword.audio_storage.storage import AUDIO_MEDIA_TYPE
-from earword.dependencies import Adapters, Database, State
+from earword.dependencies import State
 from earword.errors import NotFoundError, describe_errors
+from earword.responses import build_json_response
 from earword.speech import render_pronunciation
 from earword.words.models import WordRow
 from earword.words.schemas import EnrichRequest, EnrichResponse, SenseIndex, WordRecord
@@ -20,17 +21,15 @@ router = APIRouter(
 )
 
 
-@router.post("/enrich")
-def enrich_words(
-    body: EnrichRequest, user_id: CurrentUserId, database: Database, adapters: Adapters
-) -> EnrichResponse:
+@router.post("/enrich", response_model=EnrichResponse)
+def enrich_words(body: EnrichRequest, caller: CurrentCaller, state: State) -> Response:
     """Look up each word and store its entry. Unknown ids are left out."""
-    with database.begin() as session:
-        user = lock_user(session, user_id)
-        words = load_words(session, user_id, body.word_ids).values()
+    with caller.begin() as session:
+        user = lock_user(session, caller.user_id)
+        words = load_words(session, caller.user_id, body.word_ids).values()
         for word in words:
-            enrich_word(user, word, adapters.dictionary)
-    return EnrichResponse(words=WordRecord.from_rows(words))
+            enrich_word(user, word, state.adapters.dictionary)
+    return build_json_response(EnrichResponse(words=WordRecord.from_rows(words)))
 
 
 @router.get(
@@ -40,13 +39,13 @@ def enrich_words(
 )
 def get_pronunciation(
     word_id: UUID,
-    user_id: CurrentUserId,
+    caller: CurrentCaller,
     state: State,
     sense_index: Annotated[SenseIndex, Query(alias="senseIndex")] = 0,
 ) -> Response:
-    state.rate_limiter.count_request(f"pronunciation:{user_id}", PRONUNCIATIONS_PER_MINUTE)
-    with state.session_factory.begin() as session:
-        word = session.get(WordRow, (user_id, word_id))
+    with caller.begin() as session:
+        caller.count_request("pronunciations", PRONUNCIATIONS_PER_MINUTE)
+        word = session.get(WordRow, (caller.user_id, word_id))
     if word is None or word.is_deleted:
         raise NotFoundError(f"Word {word_id} does not exist.")
     sense = word.get_sense(sense_index)

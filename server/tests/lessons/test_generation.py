@@ -6,6 +6,7 @@ from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from earword.audio_storage.deletions import delete_due_audio
 from earword.audio_storage.directory import DirectoryAudioStorage
@@ -177,6 +178,36 @@ def test_error_fails_the_lesson_and_costs_nothing(
     lesson = learner.get_lesson(lesson_id)
     assert (lesson["status"], lesson["errorCode"]) == ("failed", expected_error_code)
     assert learner.get_remaining_lesson_count() == 3
+
+
+def test_exhausted_connection_pool_leaves_the_lesson_to_another_attempt(
+    learner, lesson_id, run_job, renderer
+):
+    def raise_error():
+        raise PoolTimeoutError
+
+    renderer.interruption = raise_error
+
+    with pytest.raises(PoolTimeoutError):
+        run_job()
+
+    assert learner.get_lesson(lesson_id)["status"] == "generating"
+
+
+def test_deadline_holds_for_a_repeated_request_with_no_worker(learner, lesson_id, session_factory):
+    pass_deadline(session_factory)
+
+    assert learner.request_lesson(id=str(lesson_id)).json()["errorCode"] == "timeout"
+
+
+def test_overdue_lesson_can_be_retried_with_no_worker(
+    learner, lesson_id, session_factory, adapters
+):
+    pass_deadline(session_factory)
+
+    learner.post(f"/lessons/{lesson_id}/retry")
+
+    assert adapters.lesson_queue.messages == [(learner.id, lesson_id)]
 
 
 def test_deadline_holds_for_polling_with_no_worker(learner, lesson_id, session_factory):

@@ -31,6 +31,12 @@ def test_repeated_request_returns_the_same_lesson_and_charges_once(learner, adap
     assert len(adapters.lesson_queue.messages) == 1
 
 
+def test_request_repeated_after_generation_returns_the_ready_lesson(learner, ready_lesson):
+    lesson = learner.request_lesson(id=ready_lesson["id"]).json()
+
+    assert (lesson["status"], lesson["transcript"]) == ("ready", ready_lesson["transcript"])
+
+
 def test_pending_word_returns_409(learner):
     word_ids = [*learner.add_ready_words(), learner.add_word("mitigate")]
 

@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from earword.speech import SpeechError
+
 
 def test_enrichment_gives_a_definition_and_examples(learner):
     (word,) = learner.enrich(learner.add_word("Candid"))
@@ -63,3 +65,11 @@ def test_word_without_an_entry_has_a_pronunciation(learner):
     word_id = learner.add_word("blorf")
 
     assert learner.get(f"/words/{word_id}/pronunciation").status_code == 200
+
+
+def test_pronunciation_returns_503_when_the_speech_engine_fails(learner, adapters):
+    adapters.speech_synthesizer.error = SpeechError("festival timed out")
+
+    response = learner.get(f"/words/{learner.add_word('candid')}/pronunciation")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
