@@ -12,7 +12,8 @@ MAX_TIMESTAMP = datetime(3000, 1, 1, tzinfo=UTC)
 def validate_timestamp(timestamp: datetime) -> datetime:
     if not MIN_TIMESTAMP <= timestamp < MAX_TIMESTAMP:
         raise ValueError(f"timestamp must be in the years 1900 to 2999, got {timestamp}")
-    return timestamp
+    # PostgreSQL rejects offsets above 15:59, which ISO 8601 allows.
+    return timestamp.astimezone(UTC)
 
 
 def format_timestamp(timestamp: datetime) -> str:

@@ -116,6 +116,14 @@ def test_review_event_is_stored_once_and_round_trips(learner):
     assert learner.pull()["reviewEvents"] == [event]
 
 
+def test_timestamp_with_an_extreme_offset_is_stored_as_utc(learner):
+    event = build_review_event(learner.add_word("candid"), at="2026-03-02T00:00:00.123+23:59")
+
+    learner.push(build_operation("addReviewEvent", event=event))
+
+    assert learner.pull()["reviewEvents"][0]["at"] == "2026-03-01T00:01:00.123Z"
+
+
 def test_review_event_of_a_deleted_word_is_kept(learner):
     event = build_review_event(learner.add_word("candid"))
     learner.delete_word(event["wordId"])
