@@ -1,6 +1,7 @@
 """OpenID Connect sign-in: the authorization code flow with PKCE and a nonce."""
 
 import logging
+from json import JSONDecodeError
 from typing import Any
 
 import httpx2
@@ -10,7 +11,7 @@ from authlib.oidc.core import CodeIDToken
 from joserfc import jwt
 from joserfc.errors import JoseError
 from joserfc.jwk import KeySet, KeySetSerialization
-from pydantic import BaseModel
+from pydantic import BaseModel, ValidationError
 
 from earword.accounts.identity import Identity
 from earword.accounts.schemas import SignInRequest
@@ -50,6 +51,10 @@ class OidcIdentityProvider:
             raise UnauthorizedError(f"Sign-in was rejected: {error.error}") from error
         except httpx2.HTTPError as error:
             logger.error("The identity provider is unavailable: %s", error)
+            raise ServiceUnavailableError("The identity provider is unavailable.") from error
+        except (JSONDecodeError, ValidationError) as error:
+            # The error's message can quote an email address.
+            logger.error("The identity provider's response is invalid: %s", type(error).__name__)
             raise ServiceUnavailableError("The identity provider is unavailable.") from error
         email = claims.email if claims.email_verified else None
         return Identity(issuer=self._settings.oidc_issuer, subject=claims.sub, email=email)

@@ -77,6 +77,8 @@ server.on("request", (request, response) => {
   if (request.url === "/rotate-keys") {
     provider = createProvider(issuer);
     response.end();
+  } else if (request.url.startsWith("/maintenance/")) {
+    response.end("<p>Back soon</p>");
   } else if (request.url.startsWith("/interaction/")) {
     finishInteraction(provider, request, response);
   } else {

@@ -9,7 +9,11 @@ from authlib.common.security import generate_token
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from fastapi.testclient import TestClient
 
+from earword.accounts.oidc import OidcIdentityProvider
+from earword.accounts.schemas import SignInRequest
+from earword.errors import ServiceUnavailableError
 from earword.production_api import create_production_app
+from earword.settings import OidcSettings
 from tests.factories import build_sign_in_request
 
 REDIRECT_URI = "app.earword:/sign-in"
@@ -124,3 +128,10 @@ def test_account_is_the_same_after_a_key_rotation(client, issuer):
 
 def test_production_refuses_a_test_login(client):
     assert client.post("/auth/signin", json=build_sign_in_request("ana")).status_code == 401
+
+
+def test_provider_that_answers_with_html_is_unavailable(issuer):
+    settings = OidcSettings(oidc_issuer=f"{issuer}/maintenance", oidc_client_id="earword")
+
+    with pytest.raises(ServiceUnavailableError):
+        OidcIdentityProvider(settings).redeem_code(SignInRequest(**build_sign_in_request("ana")))
