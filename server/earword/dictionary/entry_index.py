@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
+from functools import cached_property
 
 from earword.dictionary.entry_files import StoredEntry
 from earword.dictionary.lookup_keys import (
@@ -24,12 +25,17 @@ class EntryIndex:
             for key, entry in self.entries_by_key.items()
             for phrase_key in _build_phrase_keys(key)
         }
-        self._examples_by_token: dict[str, list[str]] = defaultdict(list)
-        for entry in entries:
+
+    @cached_property
+    def _examples_by_token(self) -> dict[str, list[str]]:
+        """Built on first use: it is a third of the load time, and only WordNet words need it."""
+        examples_by_token = defaultdict(list)
+        for entry in self.entries_by_key.values():
             for sense in entry.senses:
                 for example in sense.examples:
                     for token in set(split_tokens(example)):
-                        self._examples_by_token[token].append(example)
+                        examples_by_token[token].append(example)
+        return examples_by_token
 
     def find_entry(self, key: str) -> StoredEntry | None:
         return self.entries_by_key.get(key) or self._entries_by_phrase_key.get(

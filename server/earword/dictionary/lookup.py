@@ -1,6 +1,7 @@
 """Word lookup: the learner dictionary first, then WordNet."""
 
 from collections.abc import Sequence
+from functools import cached_property
 from pathlib import Path
 from typing import Literal, TypeVar
 
@@ -27,7 +28,10 @@ class Dictionary:
         self._wordnet = wordnet
         self._pronunciations = pronunciations
         self._matcher = Matcher(self._entry_index, wordnet)
-        self._suggester = SpellingSuggester(self._entry_index, wordnet)
+
+    @cached_property
+    def _suggester(self) -> SpellingSuggester:
+        return SpellingSuggester(self._entry_index, self._wordnet)
 
     def look_up(self, text: str) -> Entry | None:
         match = self._matcher.find_match(build_key(text))
