@@ -45,6 +45,8 @@ def start_worker(settings, tmp_path):
         "EARWORD_AUDIO_DIRECTORY": str(settings.audio_directory),
         "EARWORD_REDIS_URL": "",
         "EARWORD_S3_BUCKET": "",
+        # Several times faster than the default voice, and the job is the same.
+        "EARWORD_SECOND_VOICE": "flite:slt",
         "TMPDIR": str(tmp_path),
     }
 
