@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from "@playwright/test";
 
-import { countPendingOperations } from "@/storage/outboxRepository";
+import { countUnsyncedRows } from "@/storage/outboxRepository";
 import { getWordRecords } from "@/storage/wordRepository";
 
 import { type Account, createAccount } from "./account";
@@ -143,7 +143,7 @@ for (const [description, note] of Object.entries(INVALID_NOTES)) {
 
     await account.synchronizeAll();
 
-    expect(await phone.database.read(countPendingOperations)).toBe(0);
+    expect(await phone.database.read(countUnsyncedRows)).toBe(0);
     expect(await readWordRecord(tablet, validWordId)).toMatchObject({ note: "valid" });
     expect(await readWordRecord(phone, invalidWordId)).toMatchObject({ note: null });
   });

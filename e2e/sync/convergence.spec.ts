@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 import * as fc from "fast-check";
 
-import { countPendingOperations } from "@/storage/outboxRepository";
+import { countUnsyncedRows } from "@/storage/outboxRepository";
 import { getAllReviewEvents } from "@/storage/reviewEventRepository";
 
 import { createAccount } from "./account";
@@ -33,7 +33,7 @@ test("three devices and a reinstall converge and lose no review", async () => {
       const serverState = await readSyncedState(await account.installApp());
       expect(new Set(serverState.reviewEvents.map((event) => event.id))).toEqual(recordedEventIds);
       for (const device of account.devices) {
-        expect(await device.database.read(countPendingOperations)).toBe(0);
+        expect(await device.database.read(countUnsyncedRows)).toBe(0);
         expect(await readSyncedState(device)).toEqual(serverState);
       }
     } finally {

@@ -19,8 +19,12 @@ export function getPendingOperations(sql: SqlExecutor, limit: number): Promise<S
   return queryJsonColumn(sql, "SELECT operation FROM outbox ORDER BY sequence LIMIT ?", [limit]);
 }
 
-export function countPendingOperations(sql: SqlExecutor): Promise<number> {
-  return queryCount(sql, "SELECT count(*) FROM outbox");
+/** Counts the words and lessons with pending operations, and the settings as one more row. */
+export function countUnsyncedRows(sql: SqlExecutor): Promise<number> {
+  return queryCount(
+    sql,
+    "SELECT count(DISTINCT ifnull(operation ->> '$.event.wordId', row_id)) FROM outbox",
+  );
 }
 
 /** Returns the ids of the rows that pending operations will change on the server. */

@@ -12,7 +12,7 @@ async function startGeneration() {
   await services.lessons.createLesson(lessonId, { wordIds, targetMinutes: 5 });
   const getStatus = async () =>
     (await services.database.read((sql) => getLesson(sql, lessonId)))?.status;
-  return { ...session, getStatus };
+  return { ...session, lessonId, getStatus };
 }
 
 test("polling finds a finished lesson without a WebSocket", async () => {
@@ -40,4 +40,17 @@ test("time offline does not count towards the timeout", async () => {
   await advanceTime(10 * MINUTE_MS);
 
   expect(await getStatus()).toBe("generating");
+});
+
+test("a lesson that timed out on the device becomes ready when the server finishes it", async () => {
+  const { server, lessonId, getStatus } = await startGeneration();
+  server.switches.unreachable = true;
+  await advanceTime(6 * MINUTE_MS);
+  const learner = server.getLearner("learner");
+
+  learner.updateRow(learner.lessons, lessonId, { status: "ready" });
+  server.switches.unreachable = false;
+  await advanceTime(MINUTE_MS);
+
+  expect(await getStatus()).toBe("ready");
 });

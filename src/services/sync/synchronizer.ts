@@ -6,7 +6,7 @@ import { hasStatus } from "@/api/errors";
 import type { OperationResult, PullResponse, SyncOperation } from "@/api/types";
 import type { DataScope } from "@/storage/database";
 import {
-  countPendingOperations,
+  countUnsyncedRows,
   deleteOperations,
   getPendingOperations,
 } from "@/storage/outboxRepository";
@@ -21,6 +21,7 @@ import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
 
 const PUSH_BATCH_SIZE = 250;
 const REPLAY_BATCH_SIZE = 500;
+export const FLUSH_TIMEOUT_MS = 5000;
 const INVALID_OPERATION = "invalid_operation";
 
 /** The sync protocol. `SyncScheduler` decides when it runs. */
@@ -35,10 +36,19 @@ export class Synchronizer {
     return this.queue.add(() => this.push());
   }
 
-  /** Pushes the outbox if the server is reachable. Resolves to the count of operations left. */
+  /** Resolves to the count of rows that are still unsynced after a push or FLUSH_TIMEOUT_MS. */
   async flushOutbox(): Promise<number> {
-    await this.pushOutbox().catch(logUnexpectedError);
-    return this.context.database.read(countPendingOperations);
+    const { database } = this.context;
+    // An empty outbox need not wait behind a long pull.
+    if ((await database.read(countUnsyncedRows)) === 0) return 0;
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
+      void this.pushOutbox()
+        .catch(logUnexpectedError)
+        .then(resolve)
+        .finally(() => clearTimeout(timer));
+    });
+    return database.read(countUnsyncedRows);
   }
 
   synchronize(): Promise<void> {
