@@ -34,8 +34,13 @@ export class DownloadQueue {
 
   async add(lessonIds: string[]): Promise<void> {
     const { fileSizes, requestedIds } = this.store.getState();
-    await this.saveRequests([...requestedIds, ...lessonIds.filter((id) => !fileSizes.has(id))]);
-    this.task.request();
+    const newIds = lessonIds.filter((id) => !fileSizes.has(id));
+    try {
+      await this.saveRequests([...requestedIds, ...newIds]);
+    } finally {
+      // After a failed write the store still holds the requests, which must not stay queued.
+      this.task.request();
+    }
   }
 
   cancel(lessonIds: string[]): Promise<void> {

@@ -174,3 +174,15 @@ describe("a restart", () => {
     expect(getStatus(lessonId)).toBe("none");
   });
 });
+
+test("a request that a full disk keeps from being stored does not stay queued", async () => {
+  const { adapters, downloads, getStatus, lessonId } = await openPhoneWithLesson();
+  const errorLog = jest.spyOn(console, "error").mockImplementation(() => {});
+  adapters.sqlDriver.setReadOnly(true);
+
+  await expect(downloads.requestDownloads([lessonId])).rejects.toThrow("readonly");
+  await advanceTime(RETRY_DELAY_MS);
+
+  expect(getStatus(lessonId)).toBe("none");
+  errorLog.mockRestore();
+});
