@@ -5,7 +5,7 @@ import { getLesson, saveLessonRecords, saveTranscript } from "@/storage/lessonRe
 import type { FakeAdapters } from "./fakes/fakeAdapters";
 import { advanceTime, createLesson, openSession } from "./session";
 
-export const LESSON_DURATION_SEC = 100;
+const LESSON_DURATION_SEC = 100;
 
 /** One line every 10 seconds. The question about "blunt" is open from 50 s to 70 s. */
 export function buildLessonLines(bluntId: string, candidId: string): LessonLine[] {

@@ -18,7 +18,7 @@ import { buildTestLoginRequest } from "@dev/test-login/testLoginProvider";
 import { SqlJsDriver } from "@test/fakes/sqlJsDriver";
 
 export type Device = Awaited<ReturnType<typeof openDevice>>;
-export type SendRequest = (request: Request) => Promise<Response>;
+type SendRequest = (request: Request) => Promise<Response>;
 
 /** A fresh install, signed in to a real server. It syncs only when the caller asks. */
 export async function openDevice(apiUrl: string, loginName: string) {

@@ -13,7 +13,6 @@ export type PullResponse = Schemas["PullResponse"];
 export type ReviewEventRecord = Schemas["ReviewEventRecord"];
 export type SettingsRecord = Schemas["SettingsRecord"];
 export type SignInRequest = Schemas["SignInRequest"];
-export type SignInResponse = Schemas["SignInResponse"];
 export type StoreReceipt = Schemas["ReceiptRequest"];
 export type SyncOperation = Schemas["PushRequest"]["operations"][number];
 export type TargetMinutes = Schemas["CreateLessonRequest"]["targetMinutes"];

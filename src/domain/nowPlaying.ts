@@ -26,7 +26,7 @@ const OPEN_QUESTION: NowPlaying = {
   detail: "Say the word out loud",
 };
 
-export function isQuestionOpen({ lines }: Transcript, positionSec: number): boolean {
+function isQuestionOpen({ lines }: Transcript, positionSec: number): boolean {
   return lines[findIndexAt(lines, positionSec)]?.lineType === "question";
 }
 

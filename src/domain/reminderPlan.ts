@@ -11,8 +11,8 @@ import {
 import { isDue, type Schedule } from "./schedule";
 
 /** iOS discards an app's pending notifications beyond this count. */
-export const MAX_PENDING_NOTIFICATION_COUNT = 64;
-export const PLANNED_DAY_COUNT = 14;
+const MAX_PENDING_NOTIFICATION_COUNT = 64;
+const PLANNED_DAY_COUNT = 14;
 /** iOS rejects a trigger whose time passes while the plan is being scheduled. */
 const MIN_LEAD_TIME_MS = 10_000;
 

@@ -3,7 +3,7 @@ import type { WordRecord } from "@/api/types";
 import type { Schedule } from "./schedule";
 import { normalizeWordText } from "./wordText";
 
-export const ENRICH_FAILURE_LIMIT = 3;
+const ENRICH_FAILURE_LIMIT = 3;
 
 export const WORD_FIELD_LIMITS = {
   definitionLength: 500,

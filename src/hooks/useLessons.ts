@@ -1,7 +1,7 @@
 import type { LessonRecord } from "@/api/types";
 import { findLessonInProgress } from "@/domain/listening";
 import { getReadyLessonIds } from "@/storage/downloadRepository";
-import { getLesson, getLessons } from "@/storage/lessonRepository";
+import { getLessons } from "@/storage/lessonRepository";
 
 import { useLocalQuery } from "./useLocalQuery";
 
@@ -22,11 +22,4 @@ export function useLatestLessons(limit: number): LessonRecord[] | undefined {
 
 export function useReadyLessonIds(): string[] | undefined {
   return useLocalQuery(["lessons"], ["readyLessonIds"], getReadyLessonIds);
-}
-
-/** Null when the lesson is deleted or was never stored. */
-export function useLesson(lessonId: string): LessonRecord | null | undefined {
-  return useLocalQuery(["lessons", "words"], ["lesson", lessonId], (sql) =>
-    getLesson(sql, lessonId),
-  );
 }

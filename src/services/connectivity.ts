@@ -9,7 +9,7 @@ export interface ConnectivityState extends NetworkState {
   isSessionExpired: boolean;
 }
 
-export function canSendRequests(state: ConnectivityState): boolean {
+function canSendRequests(state: ConnectivityState): boolean {
   return state.isOnline && !state.isSessionExpired;
 }
 

@@ -35,7 +35,7 @@ export async function mergeServerLessons(sql: SqlExecutor, records: LessonRecord
 }
 
 /** Includes tombstones. */
-export function getLessonRecords(sql: SqlExecutor, lessonIds: string[]): Promise<LessonRecord[]> {
+function getLessonRecords(sql: SqlExecutor, lessonIds: string[]): Promise<LessonRecord[]> {
   return queryJsonColumn(sql, `SELECT record FROM lessons WHERE id IN ${JSON_VALUES}`, [
     JSON.stringify(lessonIds),
   ]);

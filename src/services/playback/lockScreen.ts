@@ -5,7 +5,7 @@ import type { AudioPlayer, LockScreenMetadata } from "@/platform/audioPlayer";
 
 import { type PlaybackState, type PlaybackStore, selectNowPlaying } from "./playbackState";
 
-/** Keeps the lock screen's title and current word in step with the store. */
+/** Synchronises the lock screen's title and current word with the store. */
 export function connectLockScreen(store: PlaybackStore, player: AudioPlayer): Unsubscribe {
   return store.subscribe((state, previousState) => {
     const metadata = selectMetadata(state);

@@ -5,11 +5,11 @@ import { getNowPlaying, type NowPlaying } from "@/domain/nowPlaying";
 import { buildTranscript, findIndexAt, type Transcript } from "@/domain/transcript";
 
 /** `failed` has a lesson but no audio in the player. `missing` is a deleted or unready lesson. */
-export type PlaybackPhase = "idle" | "loading" | "ready" | "failed" | "finished" | "missing";
+type PlaybackPhase = "idle" | "loading" | "ready" | "failed" | "finished" | "missing";
 
 export type PlaybackProblem = "offline" | "stalled" | "sessionExpired" | "unplayable";
 
-export interface LessonSummary {
+interface LessonSummary {
   lesson: LessonRecord;
   nextLesson: LessonRecord | null;
 }
