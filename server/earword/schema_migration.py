@@ -7,7 +7,7 @@ from earword.broker import declare_task_queue
 from earword.database import create_database_engine
 from earword.settings import DatabaseSettings
 
-MIGRATIONS_DIRECTORY = Path(__file__).parents[1] / "migrations"
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
 
 def migrate_database(settings: DatabaseSettings) -> None:

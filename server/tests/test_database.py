@@ -1,12 +1,13 @@
+from pathlib import Path
+
 from alembic import command
 from alembic.config import Config
 
-from earword.schema_migration import MIGRATIONS_DIRECTORY
 from tests.outages import interrupt_database
 
 
 def test_migrations_match_the_models(session_factory):
-    config = Config(MIGRATIONS_DIRECTORY.parent / "alembic.ini")
+    config = Config(Path(__file__).parents[1] / "alembic.ini")
     with session_factory() as session:
         config.attributes["connection"] = session.connection()
 
