@@ -25,7 +25,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly", __filename: "readonly" } },
+  },
   {
     files: ["index.ts", "src/**/*.{ts,tsx}", "dev/**/*.{ts,tsx}"],
     ignores: ["**/__tests__/**"],

@@ -5,6 +5,12 @@ import path from "node:path";
 
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const PLATFORMS = ["ios", "android"] as const;
+/** metro.config.js refuses a production bundle without settings. These bundles never run. */
+const EXAMPLE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: "https://api.example.com",
+  EXPO_PUBLIC_OIDC_ISSUER: "https://login.example.com",
+  EXPO_PUBLIC_OIDC_CLIENT_ID: "earword",
+};
 
 interface ExportMetadata {
   fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
@@ -22,7 +28,7 @@ function exportBundles(projectDirectory: string, exportOptions: string[]): strin
     [require.resolve("expo/bin/cli"), "export", ...platformOptions, ...exportOptions],
     {
       cwd: projectDirectory,
-      env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+      env: { ...process.env, ...EXAMPLE_SETTINGS, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
       stdio: ["ignore", "ignore", "inherit"],
     },
   );
