@@ -19,7 +19,12 @@ import type { RootParamList } from "./routes";
 import { TabNavigator } from "./TabNavigator";
 
 // A native modal would cover the sheets and toasts, so these screens are cards that slide up.
-const SLIDE_UP_OPTIONS = { animation: "slide_from_bottom", animationDuration: 250 } as const;
+const SLIDE_UP_OPTIONS = {
+  animation: "slide_from_bottom",
+  animationDuration: 250,
+  // Since iOS 26, a drag that narrowly misses the scrubber would otherwise close the screen.
+  fullScreenGestureEnabled: false,
+} as const;
 
 const Stack = createNativeStackNavigator<RootParamList>();
 

@@ -32,7 +32,11 @@ export function ConfirmDialog({
   const styles = useStyles();
   return (
     <Modal aria-label={title} transparent statusBarTranslucent onRequestClose={onCancel}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.container}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.container}
+      >
         <View style={styles.dialog}>
           <Text role="heading" variant="heading">
             {title}

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -16,7 +16,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 /** Clears the tab bar with the mini player, and a screen's footer. */
 const BOTTOM_OFFSET = 128;
 
-export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
+export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useStore(toasts.store, (state) => state.toast);
@@ -29,43 +29,51 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, toasts]);
 
-  if (!toast) return null;
-  const { action } = toast;
+  const action = toast?.action;
+  // Mounted without a toast too: it only learns of a keyboard that opens after it mounts.
   return (
-    <View style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
-      <Animated.View
-        key={toast.id}
-        role="status"
-        entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
-        style={[styles.toast, !action && styles.passive]}
-      >
-        <Text variant="caption" color="background" style={styles.message}>
-          {toast.message}
-        </Text>
-        {action && (
-          <Touchable
-            style={styles.action}
-            onPress={() => {
-              toasts.dismiss();
-              action.onPress();
-            }}
-          >
-            <Text variant="captionStrong" color="accentSoft">
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-      </Animated.View>
-    </View>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={spacing.sm}
+      style={[styles.host, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
+      {toast && (
+        <Animated.View
+          key={toast.id}
+          role="status"
+          entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
+          style={[styles.toast, !action && styles.passive]}
+        >
+          <Text variant="caption" color="background" style={styles.message}>
+            {toast.message}
+          </Text>
+          {action && (
+            <Touchable
+              style={styles.action}
+              onPress={() => {
+                toasts.dismiss();
+                action.onPress();
+              }}
+            >
+              <Text variant="captionStrong" color="accentSoft">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: "absolute",
+    top: 0,
     left: spacing.lg,
     right: spacing.lg,
     alignItems: "center",
+    justifyContent: "flex-end",
     pointerEvents: "box-none",
   },
   toast: {
