@@ -73,7 +73,7 @@ def fit_script(
     """Return a script chosen from measured durations only, and the clips of its lines.
 
     The first pass chooses from estimates. Each later pass knows more real durations and changes
-    only the last few choices, so little is synthesised in vain.
+    only the last few choices, so few clips go unused.
     """
     clips: dict[Utterance, Samples] = {}
 
@@ -88,16 +88,26 @@ def fit_script(
         )
         if not missing:
             return lines, clips
-        if clips:
+        is_first_pass = not clips
+        if is_first_pass:
+            clips |= _synthesize_with_progress(missing, synthesizer, report_progress)
+        else:
             clips |= zip(missing, synthesizer.synthesize(missing), strict=True)
-            continue
-        # Sorting keeps the utterances that an engine can batch in the same step.
-        missing.sort(key=lambda utterance: utterance.pronunciations)
-        for step in range(SYNTHESIS_STEP_COUNT):
-            start, end = (len(missing) * n // SYNTHESIS_STEP_COUNT for n in (step, step + 1))
-            step_utterances = missing[start:end]
-            clips |= zip(step_utterances, synthesizer.synthesize(step_utterances), strict=True)
-            report_progress(SYNTHESIS_PERCENT * (step + 1) // SYNTHESIS_STEP_COUNT)
+
+
+def _synthesize_with_progress(
+    utterances: Sequence[Utterance], synthesizer: SpeechSynthesizer, report_progress: ReportProgress
+) -> dict[Utterance, Samples]:
+    # Sorting keeps the utterances that an engine can batch in the same step.
+    utterances = sorted(utterances, key=lambda utterance: utterance.pronunciations)
+    clips: dict[Utterance, Samples] = {}
+    for step in range(SYNTHESIS_STEP_COUNT):
+        start, end = (len(utterances) * n // SYNTHESIS_STEP_COUNT for n in (step, step + 1))
+        clips |= zip(
+            utterances[start:end], synthesizer.synthesize(utterances[start:end]), strict=True
+        )
+        report_progress(SYNTHESIS_PERCENT * (step + 1) // SYNTHESIS_STEP_COUNT)
+    return clips
 
 
 def _build_lesson_line(line: ScriptLine, start_sec: float) -> LessonLine:

@@ -60,27 +60,27 @@ class Arranger:
 
     def arrange_lines(self) -> list[ScriptLine]:
         plan = self._plan
-        self._append(plan.opening_lines)
+        self._append_lines(plan.opening_lines)
         for word_plan in plan.word_plans:
             self._append_chapter(word_plan)
         self._append_mixed_sections()
-        self._append([plan.recap_heading])
+        self._append_lines([plan.recap_heading])
         for word_plan in plan.word_plans:
-            self._append(self._get_lines(word_plan, Slot.RECAP))
-        self._append([plan.farewell_line])
+            self._append_lines(self._get_lines(word_plan, Slot.RECAP))
+        self._append_lines([plan.farewell_line])
         return self._lines
 
     def _append_chapter(self, word_plan: WordPlan) -> None:
         early_lines = self._get_lines(word_plan, *EARLY_CHAPTER_SLOTS)
         late_lines = self._get_lines(word_plan, *LATE_CHAPTER_SLOTS)
-        if self._measure(late_lines) < MIN_RESUMED_SEC:
+        if self._measure_lines(late_lines) < MIN_RESUMED_SEC:
             early_lines, late_lines = early_lines + late_lines, []
         self._interrupt_with_recalls(early_lines)
-        self._append(early_lines, word_plan)
+        self._append_lines(early_lines, word_plan)
         if late_lines:
             if self._interrupt_with_recalls(late_lines):
-                self._append([word_plan.resumption_line])
-            self._append(late_lines, word_plan)
+                self._append_lines([word_plan.resumption_line])
+            self._append_lines(late_lines, word_plan)
         self._schedule_recalls(word_plan)
 
     def _schedule_recalls(self, word_plan: WordPlan) -> None:
@@ -100,16 +100,16 @@ class Arranger:
         """Ask the questions that are due before `next_lines`, and return whether there were any."""
         if self._find_due_recall(next_lines) is None:
             return False
-        self._append([next(self._interruption_lines)])
+        self._append_lines([next(self._interruption_lines)])
         while recall := self._find_due_recall(next_lines):
             self._append_recall(recall)
         return True
 
     def _find_due_recall(self, next_lines: list[ScriptLine]) -> PendingRecall | None:
         """Return a recall whose due time is nearer to now than to the end of `next_lines`."""
-        horizon_sec = self._elapsed_sec + self._measure(next_lines) / 2
+        threshold_sec = self._elapsed_sec + self._measure_lines(next_lines) / 2
         for recall in self._pending_recalls:
-            if recall.due_sec <= horizon_sec and not self._is_recently_heard(recall.word_plan):
+            if recall.due_sec <= threshold_sec and not self._is_recently_heard(recall.word_plan):
                 return recall
         return None
 
@@ -122,10 +122,10 @@ class Arranger:
             if (lines := self._get_lines(word_plan, Slot.FINAL_RECALL))
         ]
         if has_practice_section:
-            self._append([self._plan.practice_heading])
+            self._append_lines([self._plan.practice_heading])
             self._append_practice(practice)
         if not has_practice_section or quiz:
-            self._append([self._plan.quiz_heading])
+            self._append_lines([self._plan.quiz_heading])
         if not has_practice_section:
             self._append_practice(practice)
         self._append_quiz(quiz)
@@ -150,7 +150,7 @@ class Arranger:
                 self._append_recall(recall)
             else:
                 practice.remove((word_plan, lines))
-                self._append(lines, word_plan)
+                self._append_lines(lines, word_plan)
 
     def _rank_practice(self, word_plan: WordPlan, lines: list[ScriptLine]) -> tuple[bool, bool]:
         """Defer a word that was just heard or is about to be asked, and a repeated pattern."""
@@ -160,20 +160,22 @@ class Arranger:
 
     def _append_quiz(self, quiz: list[WordLines]) -> None:
         while quiz or self._pending_recalls:
-            waiting_plans = {recall.word_plan for recall in self._pending_recalls}
-            ready = [item for item in quiz if item[0] not in waiting_plans]
-            rested = [item for item in ready if not self._is_recently_heard(item[0])]
-            recall = self._find_due_recall(rested[0][1] if rested else [])
-            if recall is None and not rested and self._pending_recalls:
+            blocked_plans = {recall.word_plan for recall in self._pending_recalls}
+            unblocked_items = [item for item in quiz if item[0] not in blocked_plans]
+            eligible_items = [
+                item for item in unblocked_items if not self._is_recently_heard(item[0])
+            ]
+            recall = self._find_due_recall(eligible_items[0][1] if eligible_items else [])
+            if recall is None and not eligible_items and self._pending_recalls:
                 recall = min(
                     self._pending_recalls, key=lambda item: self._last_heard_sec[item.word_plan]
                 )
             if recall:
                 self._append_recall(recall)
             else:
-                word_plan, lines = (rested or ready)[0]
+                word_plan, lines = (eligible_items or unblocked_items)[0]
                 quiz.remove((word_plan, lines))
-                self._append(lines, word_plan)
+                self._append_lines(lines, word_plan)
 
     def _is_recently_heard(self, word_plan: WordPlan) -> bool:
         return self._elapsed_sec - self._last_heard_sec[word_plan] < MIN_RECALL_DELAY_SEC
@@ -187,11 +189,11 @@ class Arranger:
 
     def _append_recall(self, recall: PendingRecall) -> None:
         self._pending_recalls.remove(recall)
-        self._append(recall.lines, recall.word_plan)
+        self._append_lines(recall.lines, recall.word_plan)
 
-    def _append(self, lines: list[ScriptLine], word_plan: WordPlan | None = None) -> None:
+    def _append_lines(self, lines: list[ScriptLine], word_plan: WordPlan | None = None) -> None:
         self._lines += lines
-        self._elapsed_sec += self._measure(lines)
+        self._elapsed_sec += self._measure_lines(lines)
         if word_plan:
             self._last_heard_sec[word_plan] = self._elapsed_sec
 
@@ -204,5 +206,5 @@ class Arranger:
             for line in exercise.lines
         ]
 
-    def _measure(self, lines: list[ScriptLine]) -> float:
+    def _measure_lines(self, lines: list[ScriptLine]) -> float:
         return measure_lines(lines, self._get_speech_sec)

@@ -1,17 +1,20 @@
 """Builds the lines about one word."""
 
-from dataclasses import replace
+import re
 
 from lemminflect import getAllLemmas
 
 from earword.lessons.lesson_word import LessonWord
 from earword.lessons.script.gaps import GAP, contains_headword, mask_headword
+from earword.lessons.script.inflections import list_pronunciations
 from earword.lessons.script.lines import Pause, ScriptLine
 from earword.lessons.script.pace import Pace
 from earword.lessons.script.wording import Variants, Wording, capitalize_first, quote_text
 from earword.lessons.transcript import LineType
 from earword.speech.synthesizer import Speaker, Utterance
 from earword.speech.text import sanitize_speech_text
+
+INNER_QUOTATION_PATTERN = re.compile("(?<=\\w) \u201c([^\u201d]*)")
 
 
 class LineBuilder:
@@ -21,7 +24,7 @@ class LineBuilder:
         self.think_pause = Pause.THINK_LONGER if pace is Pace.RELAXED else Pause.THINK
         self.closing_pause = Pause.LONG if pace is Pace.RELAXED else Pause.MEDIUM
         self._wording = wording
-        self._pronunciations = ((word.headword, word.phonemes),) if word.phonemes else ()
+        self._pronunciations = list_pronunciations(word)
         self._template_values = _build_template_values(word)
 
     def build_line(
@@ -38,8 +41,10 @@ class LineBuilder:
             text = mask_headword(self.word.headword, text)
             gap_name = "beep" if contains_headword(self.word.headword, "blank") else "blank"
             spoken_text = text.replace(GAP, gap_name)
+        if speaker == "narrator" and entry_text:
+            spoken_text = INNER_QUOTATION_PATTERN.sub(self._insert_pause, spoken_text)
         # Without the headword the clip needs no lexicon, so every word can share it.
-        pronunciations = self._pronunciations if self._is_token_in(spoken_text) else ()
+        pronunciations = self._pronunciations if self._needs_lexicon(spoken_text) else ()
         utterance = Utterance(speaker, spoken_text, is_slow, pronunciations)
         return ScriptLine(line_type, text, utterance, pause, self.word.word_id, entry_text)
 
@@ -59,8 +64,8 @@ class LineBuilder:
     def build_definition_line(
         self, variants: Variants, line_type: LineType, pause: Pause
     ) -> ScriptLine:
-        line = self.build_narration(variants, line_type, pause)
-        return replace(line, entry_text=self.word.definition)
+        text = self._wording.choose_text(variants, **self._template_values)
+        return self.build_line(line_type, "narrator", text, pause, self.word.definition)
 
     def build_word_line(
         self, pause: Pause, line_type: LineType = "word", is_slow: bool = False
@@ -74,10 +79,16 @@ class LineBuilder:
     ) -> ScriptLine:
         return self.build_line("example", speaker, text, pause, text, is_slow)
 
-    def _is_token_in(self, text: str) -> bool:
+    def _insert_pause(self, quotation: re.Match[str]) -> str:
+        """Quotation marks are silent, so a comma sets a definition or a mentioned word apart."""
+        is_headword = quotation[1].lower() == self.word.headword.lower()
+        return quotation[0] if is_headword else f",{quotation[0]}"
+
+    def _needs_lexicon(self, text: str) -> bool:
         spoken_text = sanitize_speech_text(text).lower()
-        return (
-            max(sanitize_speech_text(self.word.headword).lower().split(" "), key=len) in spoken_text
+        return any(
+            max(sanitize_speech_text(spelling).lower().split(" "), key=len) in spoken_text
+            for spelling, _ in self._pronunciations
         )
 
 
@@ -92,10 +103,12 @@ def _build_template_values(word: LessonWord) -> dict[str, str]:
     describes_use = definition.startswith("used ") and word.part_of_speech != "adjective"
     kind = "phrase" if " " in word.headword else "word"
     part_of_speech = word.part_of_speech or kind
+    verb = "is defined as" if contains_headword(word.headword, "means") else "means"
     return {
         "word": quote_text(word.headword),
         "kind": "term" if contains_headword(word.headword, kind) else kind,
         "part_of_speech": part_of_speech,
         "article": "an" if part_of_speech[0] in "aeiou" else "a",
-        "meaning": f"{'is' if describes_use else 'means'} {definition}",
+        "meaning": f"is {definition}" if describes_use else f"{verb} {quote_text(definition)}",
+        "definition": quote_text(definition),
     }

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from earword.dictionary.ipa import is_vowel
 from earword.lessons.script import templates
+from earword.lessons.script.gaps import GAP
 from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Exercise, Pause, ScriptLine, Slot
 from earword.lessons.script.wording import quote_text
@@ -62,8 +63,9 @@ def build_spelling_question(builder: LineBuilder) -> Exercise | None:
     )
     lines = [
         builder.build_narration(templates.SPELLING_INTRODUCTION),
-        builder.build_word_line(Pause.SHORT),
-        builder.build_narration(templates.SPELLING_QUESTION, "question", Pause.THINK_LONGER),
+        builder.build_narration(templates.SPELLING_QUESTION, "question"),
+        # The word is heard but not shown, because its written form is the answer.
+        replace(builder.build_word_line(Pause.THINK_LONGER, "question"), text=GAP),
         spelling_line,
         builder.build_word_line(Pause.LONG),
     ]

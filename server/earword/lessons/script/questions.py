@@ -1,5 +1,7 @@
 """Recall questions. Each asks, leaves time to think, then answers."""
 
+from dataclasses import replace
+
 from earword.lessons.script import templates
 from earword.lessons.script.gaps import contains_headword, find_used_form, mask_headword
 from earword.lessons.script.line_builder import LineBuilder
@@ -82,10 +84,12 @@ def build_definition_question(builder: LineBuilder) -> Exercise | None:
     """The reverse direction: the learner hears the word and explains it."""
     if not is_usable_cue(builder.word.headword, builder.word.definition):
         return None
+    # The word is the cue here, so the question is built as narration, which does not mask it.
+    question = builder.build_narration(templates.DEFINITION_QUESTION, pause=Pause.THINK_LONGER)
     lines = [
         builder.build_narration(templates.DEFINITION_INTRODUCTION),
         builder.build_word_line(Pause.SHORT),
-        builder.build_narration(templates.DEFINITION_QUESTION, "question", Pause.THINK_LONGER),
+        replace(question, line_type="question"),
         builder.build_definition_line(templates.MEANING, "answer", builder.closing_pause),
     ]
     return Exercise(Slot.PRACTICE, lines)

@@ -21,10 +21,10 @@ MAX_WEIGHTED_LAPSE_COUNT = 3
 
 
 def build_script(plan: LessonPlan, get_speech_sec: GetSpeechSec) -> list[ScriptLine]:
-    """Return the lines of the fullest lesson that fits `plan.target_sec`."""
+    """Return the lines of the longest lesson that fits `plan.target_sec`."""
     selection = Selection(plan, get_speech_sec)
-    selection.add_fairly({item: item.coverage_exercises for item in plan.word_plans})
-    selection.add_fairly({item: item.practice_exercises for item in plan.word_plans})
+    selection.add_exercises_by_weight({item: item.coverage_exercises for item in plan.word_plans})
+    selection.add_exercises_by_weight({item: item.practice_exercises for item in plan.word_plans})
     return selection.lines
 
 
@@ -37,20 +37,20 @@ class Selection:
             for word_plan in plan.word_plans
             for exercise in word_plan.required_exercises
         }
-        self._arrange()
+        self._arrange_lines()
 
-    def add_fairly(self, candidates: Mapping[WordPlan, list[Exercise]]) -> None:
-        """Offer each next exercise to the word that has the least time for its weight."""
+    def add_exercises_by_weight(self, candidates: Mapping[WordPlan, list[Exercise]]) -> None:
+        """Take each next exercise from the word with the lowest ratio of duration to weight."""
         queues = {word_plan: list(queue) for word_plan, queue in candidates.items() if queue}
         while queues:
             word_plan = min(
                 queues, key=lambda item: self._sec_by_word_id[item.word.word_id] / _get_weight(item)
             )
-            self._add_if_allowed(word_plan, queues[word_plan].pop(0))
+            self._add_exercise_if_allowed(word_plan, queues[word_plan].pop(0))
             if not queues[word_plan]:
                 del queues[word_plan]
 
-    def _add_if_allowed(self, word_plan: WordPlan, exercise: Exercise) -> None:
+    def _add_exercise_if_allowed(self, word_plan: WordPlan, exercise: Exercise) -> None:
         exercise_sec = measure_lines(exercise.lines, self._get_speech_sec)
         word_sec = self._sec_by_word_id[word_plan.word.word_id]
         lesson_sec = sum(self._sec_by_word_id.values())
@@ -61,7 +61,7 @@ class Selection:
             and not self._exceeds_repetition_limit(exercise)
         ):
             self._sec_by_exercise[exercise] = exercise_sec
-            self._arrange()
+            self._arrange_lines()
 
     def _exceeds_repetition_limit(self, exercise: Exercise) -> bool:
         use_counts = Counter(line.entry_text for line in [*self.lines, *exercise.lines])
@@ -70,7 +70,7 @@ class Selection:
             for line in exercise.lines
         )
 
-    def _arrange(self) -> None:
+    def _arrange_lines(self) -> None:
         """Rebuild the lines, because the transitions between exercises take time as well."""
         self.lines = Arranger(
             self._plan, self._sec_by_exercise, self._get_speech_sec

@@ -6,6 +6,7 @@ from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Exercise, Pause, Slot
 
 MIN_PART_TOKEN_COUNT = 2
+MIN_BUILD_UP_TOKEN_COUNT = 6
 MAX_BUILD_UP_TOKEN_COUNT = 18
 MAX_PARTIAL_STEP_COUNT = 2
 # Linking words and exclamations do not fit into a question.
@@ -44,7 +45,7 @@ def build_sentence_build_up(builder: LineBuilder, sentence: str) -> Exercise | N
 def split_endings(headword: str, sentence: str) -> list[str]:
     """Return endings of `sentence` that start at a phrase boundary, shortest first."""
     tokens = sentence.split()
-    if len(tokens) > MAX_BUILD_UP_TOKEN_COUNT:
+    if not MIN_BUILD_UP_TOKEN_COUNT <= len(tokens) <= MAX_BUILD_UP_TOKEN_COUNT:
         return []
     indexes = range(MIN_PART_TOKEN_COUNT, len(tokens) - MIN_PART_TOKEN_COUNT + 1)
     strengths = {index: _get_boundary_strength(headword, tokens, index) for index in indexes}

@@ -5,6 +5,7 @@ from dataclasses import replace
 from earword.lessons.script import templates
 from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Exercise, Pause, ScriptLine, Slot
+from earword.lessons.script.mentions import quote_mentions
 from earword.lessons.script.pace import Pace
 from earword.lessons.script.wording import Variants
 from earword.speech.text import sanitize_speech_text
@@ -53,7 +54,7 @@ def build_example(builder: LineBuilder, sentence: str, previous: Exercise | None
     if previous is not None:
         lines = [builder.build_narration(templates.NEXT_EXAMPLE), line]
         return Exercise(Slot.MORE_EXAMPLES, lines, prerequisite=previous)
-    # The change of voice is introduction enough when every second counts.
+    # The short pace omits the introduction, because the change of voice marks the example.
     if builder.pace is Pace.SHORT:
         return Exercise(Slot.FIRST_EXAMPLE, [line])
     return Exercise(Slot.FIRST_EXAMPLE, [builder.build_narration(templates.FIRST_EXAMPLE), line])
@@ -77,7 +78,9 @@ def build_usage_note(builder: LineBuilder) -> Exercise | None:
         return None
     lines = [
         builder.build_narration(templates.USAGE_NOTE),
-        builder.build_line("narration", "narrator", note, builder.closing_pause, note),
+        builder.build_line(
+            "narration", "narrator", quote_mentions(note), builder.closing_pause, note
+        ),
     ]
     return Exercise(Slot.USAGE_NOTE, lines)
 

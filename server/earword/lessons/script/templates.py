@@ -1,7 +1,8 @@
 """Everything the narrator says, as interchangeable variants.
 
 Placeholders: {word} is the quoted headword, {kind} is "word" or "phrase", {part_of_speech} has no
-article, and {meaning} is a predicate: "means to grow well" or "is used to add a fact".
+article, {definition} is the quoted definition, and {meaning} is a predicate: "means {definition}"
+or "is used to add a fact".
 """
 
 WELCOME = (
@@ -34,16 +35,16 @@ KNOWN_HEADING = (
     "You've met this one.",
     "Now, one you know.",
     "Here's one you've studied.",
-    "Now, an old friend.",
+    "Now, a familiar one.",
     "You've heard this one before.",
     "Time for a review.",
 )
 LAPSED_HEADING = (
     "Now, a tricky one.",
     "Here's one to try again.",
-    "Here's one that slipped away before. Let's make it stick.",
+    "This one was easy to forget. Let's learn it well today.",
     "This one has been hard to remember, so we'll take our time.",
-    "Now, one that deserves a second look.",
+    "Now, one that needs more practice.",
 )
 CONFIRMATION = ("That's {word}.", "Yes, {word}.", "It's {word}.")
 CONFIRMATION_WITH_PART_OF_SPEECH = (
@@ -100,7 +101,7 @@ NEXT_EXAMPLE = (
 COLLOCATIONS = (
     "It often appears like this. Repeat after each one.",
     "Here are some common combinations. Say each one.",
-    "Learn it with its usual partners. Listen and repeat.",
+    "Learn it with the words around it. Listen and repeat.",
     "These words often go together. Try them.",
     "You'll often hear these. Say them too.",
 )
@@ -136,9 +137,9 @@ MEANING_QUESTION = (
     "What {kind} {meaning}?",
     "Say the {kind} that {meaning}.",
     "It {meaning}. What is it?",
-    "I'm thinking of one that {meaning}. Which is it?",
+    "Here's a clue: {definition}. What's the {kind}?",
     "Can you remember the {kind} that {meaning}?",
-    "This one {meaning}. What's the {kind}?",
+    "This {kind} {meaning}. What is it?",
 )
 GAP_QUESTION = (
     "Fill the gap.",
@@ -163,21 +164,21 @@ INITIAL_QUESTION = (
 POSITION_QUESTION = ("What was number {number} today?", "Which one came {ordinal} in this lesson?")
 DEFINITION_INTRODUCTION = ("Now the other way around.", "Here's one to explain.", "Listen to this.")
 DEFINITION_QUESTION = (
-    "What does it mean?",
-    "How would you explain it?",
-    "Can you say what it means?",
+    "What does {word} mean?",
+    "How would you explain {word}?",
+    "Can you say what {word} means?",
 )
 
 PRACTICE_HEADING = (
-    "Now let's put them to work.",
+    "Now let's practice using them.",
     "Time to mix them up and get you talking.",
     "You've met them all. Now for some practice.",
 )
 BUILD_UP = (
     "Let's build a sentence with {word}, starting from the end. Repeat each part.",
     "Here's {word} in a sentence, piece by piece, from the end. Say each piece.",
-    "We'll grow a sentence with {word} backwards. Repeat what you hear.",
-    "A longer sentence with {word} is easier from the end. Repeat each step.",
+    "Let's say a sentence with {word} in parts, last part first. Repeat what you hear.",
+    "Now a sentence with {word}, one step at a time, from the end. Repeat each step.",
 )
 SLOW_REPEAT = (
     "Say this sentence with {word}, slowly first.",
@@ -195,7 +196,7 @@ ROLE_PLAY_CUE = (
     "Now I'll start, and you reply.",
     "Ready? Answer me.",
     "I speak, then you.",
-    "Here comes your cue.",
+    "Now reply to this.",
 )
 ROLE_PLAY_MODEL = (
     "Here's the reply.",
@@ -213,7 +214,7 @@ OWN_SENTENCE = (
 OWN_SENTENCE_MODEL = ("Here's one possibility.", "You could say this.", "Here's one we heard.")
 OWN_COLLOCATION_SENTENCE = (
     "Make a sentence of your own that includes this.",
-    "Here's the heart of a sentence. You add the rest.",
+    "Here's part of a sentence. You add the rest.",
     "Turn these words into a full sentence.",
 )
 OWN_QUESTION = (
@@ -221,26 +222,30 @@ OWN_QUESTION = (
     "Think of a question with {word} in it, and ask it out loud.",
     "What could you ask someone, using {word}? Say your question.",
 )
-SPELLING_QUESTION = ("How do you spell it?", "Can you spell it?", "Try spelling it out loud.")
+SPELLING_QUESTION = (
+    "How do you spell the word you hear?",
+    "Listen. Can you spell it?",
+    "Listen, then spell it out loud.",
+)
 SPELLING_INTRODUCTION = (
     "Now some spelling.",
-    "Picture this one written down.",
+    "Now think of the letters.",
     "A spelling check.",
 )
 RHYTHM = (
-    "Let's check the rhythm of {word}. Copy each one.",
-    "Listen to the beat of {word}, and repeat.",
-    "Tap your finger on the strong syllable of {word}, and repeat.",
+    "Let's check the rhythm of {word}. Repeat the beat first, then the {kind}.",
+    "Here's the beat of {word} on its own, and then the {kind}. Copy each one.",
+    "Listen for the strong syllable in {word}. First just the beat, then the {kind}. Repeat them.",
 )
 
 QUIZ_HEADING = (
     "Now, a quiz.",
-    "Time for a mixed quiz.",
+    "Time for a quiz.",
     "Let's see what you remember.",
-    "Now the final round, in mixed order.",
+    "Now for the last questions.",
 )
 RECAP_HEADING = ("To recap.", "Once more, then.", "Here's what you learned today.", "Let's sum up.")
-RECAP_MEANING = ("It {meaning}.",)
+RECAP_MEANING = ("It {meaning}.", "This one {meaning}.", "Remember, it {meaning}.")
 FAREWELL = (
     "Well done. See you next time.",
     "That's all. Nice work.",

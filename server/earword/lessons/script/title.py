@@ -1,15 +1,25 @@
 from collections.abc import Sequence
 
 from earword.lessons.lesson_word import LessonWord
+from earword.lessons.script.wording import capitalize_first
 
-MAX_NAMED_WORD_COUNT = 4
+# About what one line of the player's header and of a lesson's row can show.
+MAX_TITLE_LENGTH = 30
+MAX_NAMED_WORD_COUNT = 2
 
 
 def build_lesson_title(words: Sequence[LessonWord]) -> str:
-    """Return "Candid, thrive and leverage", or "Candid, thrive, leverage and 4 more"."""
-    names = [word.headword for word in words]
-    if len(names) > MAX_NAMED_WORD_COUNT:
-        named_count = MAX_NAMED_WORD_COUNT - 1
-        names = [*names[:named_count], f"{len(names) - named_count} more"]
-    title = " and ".join(filter(None, [", ".join(names[:-1]), names[-1]]))
-    return title[0].upper() + title[1:]
+    """Return "Candid, blunt and thrive", "Resilient, candid and 3 more" or "Put off and 4 more"."""
+    headwords = [word.headword for word in words]
+    candidates = [
+        _join_names([*headwords[:named_count], f"{len(headwords) - named_count} more"])
+        for named_count in range(MAX_NAMED_WORD_COUNT, 0, -1)
+    ]
+    if len(headwords) == MAX_NAMED_WORD_COUNT + 1:
+        candidates.insert(0, _join_names(headwords))
+    title = next((text for text in candidates if len(text) <= MAX_TITLE_LENGTH), candidates[-1])
+    return capitalize_first(title)
+
+
+def _join_names(names: Sequence[str]) -> str:
+    return f"{', '.join(names[:-1])} and {names[-1]}"

@@ -60,12 +60,13 @@ class WordPlanner:
     def build_plan(self) -> WordPlan:
         builder = self._builder
         opening = self._build_chapter_opening()
-        sound = pronunciation.build_pronunciation(builder)
+        pronunciation_drill = pronunciation.build_pronunciation(builder)
         collocations = teaching.build_collocations(builder)
         dialogue = teaching.build_dialogue(builder)
         usage_note = teaching.build_usage_note(builder)
         first_recall, second_recall, final_recall = self._build_recalls()
-        recap = self._build_recap()
+        recap = Exercise(Slot.RECAP, [builder.build_word_line(Pause.MEDIUM)])
+        recap_meaning = self._build_recap_meaning()
         # A known word's opening question counts as a recall. The last word's first recall is
         # required regardless, because it may be the quiz's only question.
         is_last_word = self._word_index == len(self._words) - 1
@@ -79,11 +80,26 @@ class WordPlanner:
 
         if builder.pace is Pace.SHORT:
             required = [*opening, *examples[:1], recap]
-            coverage = [sound, final_recall, collocations, usage_note, say_aloud, second_recall]
-            coverage += [dialogue, *examples[1:]]
+            coverage = [
+                pronunciation_drill,
+                final_recall,
+                collocations,
+                usage_note,
+                say_aloud,
+                second_recall,
+            ]
+            coverage += [dialogue, *examples[1:], recap_meaning]
         else:
-            required = [*opening, sound, say_aloud, second_recall, final_recall, recap]
-            coverage = [*examples[:1], collocations, usage_note, dialogue, *examples[1:]]
+            required = [
+                *opening,
+                pronunciation_drill,
+                say_aloud,
+                second_recall,
+                final_recall,
+                recap,
+            ]
+            coverage = [*examples[:1], collocations, usage_note, dialogue, recap_meaning]
+            coverage += examples[1:]
         if is_first_recall_required:
             required.append(first_recall)
         else:
@@ -92,7 +108,7 @@ class WordPlanner:
         return WordPlan(
             word=self._word,
             required_exercises=required,
-            coverage_exercises=_remove_missing(coverage),
+            coverage_exercises=_filter_exercises(coverage),
             practice_exercises=self._build_practice(collocations, dialogue),
             resumption_line=builder.build_narration(templates.RESUMPTION),
         )
@@ -135,9 +151,9 @@ class WordPlanner:
             self._builder.pace is Pace.SHORT and len(definition) > MAX_SHORT_PACE_CUE_LENGTH
         )
         is_gap_first = self._word.is_known or is_definition_too_long or self._variation % 2 == 1
-        first_cues = [gaps[0], definition] if is_gap_first else [definition, gaps[0]]
-        # The final question is a second gap sentence where the recap restates the meaning.
-        return iter([*first_cues, gaps[1] if self._has_recap_meaning() else definition])
+        if is_gap_first:
+            return iter([gaps[0], definition, gaps[1] if len(gaps) > 1 else definition])
+        return iter([definition, gaps[0], definition])
 
     def _build_question(self, cue: str | None) -> list[ScriptLine]:
         if cue is None:
@@ -150,16 +166,11 @@ class WordPlanner:
             return questions.build_meaning_question(self._builder)
         return questions.build_gap_question(self._builder, cue)
 
-    def _has_recap_meaning(self) -> bool:
-        is_relaxed = self._builder.pace is Pace.RELAXED
-        return is_relaxed and self._has_meaning_cue and len(self._gap_sentences) > 1
-
-    def _build_recap(self) -> Exercise:
-        builder = self._builder
-        if not self._has_recap_meaning():
-            return Exercise(Slot.RECAP, [builder.build_word_line(builder.closing_pause)])
-        meaning = builder.build_definition_line(templates.RECAP_MEANING, "narration", Pause.LONG)
-        return Exercise(Slot.RECAP, [builder.build_word_line(Pause.SHORT), meaning])
+    def _build_recap_meaning(self) -> Exercise | None:
+        if not self._has_meaning_cue:
+            return None
+        line = self._builder.build_definition_line(templates.RECAP_MEANING, "narration", Pause.LONG)
+        return Exercise(Slot.RECAP, [line])
 
     def _build_practice(
         self, collocations: Exercise | None, dialogue: Exercise | None
@@ -187,16 +198,20 @@ class WordPlanner:
             *collocation_sentences[1:],
         ]
         alternating_exercises = chain.from_iterable(
-            zip_longest(self._rotate(long_exercises), self._rotate(short_exercises))
+            zip_longest(
+                self._rotate_exercises(long_exercises), self._rotate_exercises(short_exercises)
+            )
         )
-        return _remove_missing([*alternating_exercises, *self._rotate(reserve_exercises)])
+        return _filter_exercises(
+            [*alternating_exercises, *self._rotate_exercises(reserve_exercises)]
+        )
 
-    def _rotate(self, candidates: list[Exercise | None]) -> list[Exercise]:
+    def _rotate_exercises(self, candidates: list[Exercise | None]) -> list[Exercise]:
         """Start each word's list at a different exercise, so that neighbours differ."""
-        exercises = deque(_remove_missing(candidates))
+        exercises = deque(_filter_exercises(candidates))
         exercises.rotate(-self._variation)
         return list(exercises)
 
 
-def _remove_missing(exercises: Iterable[Exercise | None]) -> list[Exercise]:
+def _filter_exercises(exercises: Iterable[Exercise | None]) -> list[Exercise]:
     return [exercise for exercise in exercises if exercise is not None]

@@ -32,7 +32,7 @@ class Wording:
         )
 
     def _create_rotation(self, variants: Variants) -> list[str]:
-        # A variant that happens to use a headword would give an answer away.
+        # A variant that happens to use a headword would reveal an answer.
         candidates = [text for text in variants if not self._uses_headword(text)] or list(variants)
         if self._is_concise:
             variant_count = max(MIN_CONCISE_VARIANT_COUNT, len(candidates) // 2)

@@ -1,7 +1,7 @@
 """Builds words and timed scripts without an engine or an encoder."""
 
 from dataclasses import dataclass
-from itertools import accumulate
+from itertools import accumulate, takewhile
 from random import Random
 from uuid import NAMESPACE_OID, UUID, uuid5
 
@@ -68,6 +68,17 @@ class Script:
             line
             for line in self.get_word_lines(word)
             if line.line_type == "answer" and line.text.lower() == word.headword.lower()
+        ]
+
+    def get_recall_questions(self, word):
+        """Return the question lines whose answer is the word, not its meaning or spelling."""
+        return [
+            line
+            for answer in self.get_recall_answers(word)
+            for line in takewhile(
+                lambda line: line.line_type == "question",
+                reversed(self.lines[: self.lines.index(answer)]),
+            )
         ]
 
     def measure_word(self, word):

@@ -3,7 +3,7 @@ from itertools import pairwise
 import pytest
 
 from earword.lessons.script.estimate import estimate_lesson
-from earword.lessons.script.gaps import contains_headword, mask_headword
+from earword.lessons.script.gaps import GAP, contains_headword, mask_headword
 from earword.lessons.script.speaking import split_endings
 from earword.lessons.script.title import build_lesson_title
 from earword.lessons.word_lookup import look_up_lesson_words
@@ -107,7 +107,65 @@ def test_the_narrator_names_the_stress(headword, phonemes, expected_text):
 def test_a_bare_verb_definition_gains_to():
     word = build_thin_word("haggle", "argue about a price", part_of_speech="verb")
 
-    assert "means to argue about a price" in build_script_around(word).text
+    assert "means “to argue about a price”" in build_script_around(word).text
+
+
+def test_the_narrator_pauses_before_a_definition():
+    lines = build_script_around(build_thin_word("candid", "honest")).lines
+
+    assert "“Candid” means, “honest”." in [line.utterance.text for line in lines]
+
+
+def test_a_question_about_the_word_mean_has_no_gap_in_place_of_its_verb():
+    word = build_thin_word("mean", "unkind")
+
+    questions = build_script_around(word).get_recall_questions(word)
+
+    assert [line.text for line in questions if GAP in line.text] == []
+
+
+def test_a_spelling_question_says_the_word_without_showing_it():
+    lines = build_script_around(build_thin_word("candid")).lines
+
+    answer_index = next(index for index, line in enumerate(lines) if line.text == "C-A-N-D-I-D")
+
+    question_lines = lines[answer_index - 3 : answer_index]
+    assert question_lines[-1].utterance.text == "Candid."
+    assert not any(contains_headword("candid", line.text) for line in question_lines)
+
+
+def test_a_question_about_the_meaning_names_the_word(words):
+    script = build_timed_script(words[:3], 15)
+
+    questions = [
+        (word, line)
+        for word in words[:3]
+        for line, next_line in pairwise(script.get_word_lines(word))
+        if next_line.line_type == "answer" and word.definition in next_line.text
+    ]
+
+    assert questions
+    assert all(contains_headword(word.headword, line.text) for word, line in questions)
+
+
+def test_the_quiz_mixes_meaning_questions_and_gap_sentences(words):
+    script = build_timed_script(words, 10)
+
+    final_questions = [script.get_recall_questions(word)[-1] for word in words]
+
+    has_definition = {
+        word.definition in line.text for word, line in zip(words, final_questions, strict=True)
+    }
+    assert has_definition == {True, False}
+
+
+def test_the_recap_restates_each_meaning_when_time_allows(words):
+    lines = build_timed_script(words, 15).lines
+
+    recap_index = max(index for index, line in enumerate(lines) if line.line_type == "chapter")
+
+    recap_text = " ".join(line.text for line in lines[recap_index:])
+    assert all(word.definition in recap_text for word in words)
 
 
 def test_a_definition_of_use_follows_is_rather_than_means():
@@ -136,7 +194,7 @@ def test_any_learner_written_word_gets_3_questions_without_the_answer(headword, 
 
     script = build_script_around(word)
 
-    questions = [line for line in script.get_word_lines(word) if line.line_type == "question"]
+    questions = script.get_recall_questions(word)
     assert len(script.get_recall_answers(word)) >= 3
     assert not any(contains_headword(headword, line.utterance.text) for line in questions)
 
@@ -188,14 +246,16 @@ def test_a_sentence_is_not_split_inside_the_taught_phrase():
 
 
 @pytest.mark.parametrize(
-    ("word_count", "expected_title"),
+    ("headwords", "expected_title"),
     [
-        (3, "Resilient, candid and leverage"),
-        (6, "Resilient, candid, leverage and 3 more"),
+        (["candid", "blunt", "thrive"], "Candid, blunt and thrive"),
+        (["resilient", "candid", "come across"], "Resilient, candid and 1 more"),
+        (HEADWORDS, "Resilient, candid and 4 more"),
+        (["a blessing in disguise", *HEADWORDS], "A blessing in disguise and 6 more"),
     ],
 )
-def test_the_title_names_the_words(words, word_count, expected_title):
-    assert build_lesson_title(words[:word_count]) == expected_title
+def test_the_title_names_as_many_words_as_fit(headwords, expected_title):
+    assert build_lesson_title(list(map(build_thin_word, headwords))) == expected_title
 
 
 @pytest.mark.parametrize(

@@ -64,11 +64,17 @@ def test_every_question_leaves_3_to_5_seconds_and_is_answered(script):
             assert 3 <= line.pause_sec <= 5
 
 
-def test_no_question_or_heading_contains_its_word(script):
+def test_no_heading_contains_its_word(script):
     for word in script.words:
         for line in script.get_word_lines(word):
-            if line.line_type in ("question", "chapter"):
+            if line.line_type == "chapter":
                 assert not contains_headword(word.headword, line.utterance.text)
+
+
+def test_no_recall_question_contains_its_word(script):
+    for word in script.words:
+        for line in script.get_recall_questions(word):
+            assert not contains_headword(word.headword, line.utterance.text)
 
 
 def test_each_word_is_heard_often_enough(script):
@@ -120,4 +126,4 @@ def test_the_second_voice_says_the_word_with_the_dictionary_phonemes(script):
             if line.line_type == "word" or line.text in word.examples:
                 assert line.utterance.speaker == "second"
             if word.phonemes and word.headword.lower() in line.text.lower():
-                assert line.utterance.pronunciations == ((word.headword, word.phonemes),)
+                assert (word.headword, word.phonemes) in line.utterance.pronunciations
