@@ -12,8 +12,9 @@ from earword.speech.synthesizer import SAMPLE_RATE, Samples
 
 BIT_RATE = 48_000
 # The fast coder takes a quarter of the time. Noise substitution replaces speech harmonics with
-# noise at this bit rate, which measurably lowers intelligibility.
-ENCODER_OPTIONS = {"aac_coder": "fast", "aac_pns": "0"}
+# noise at this bit rate, which measurably lowers intelligibility. Without the cutoff, the
+# bits spent above 8 kHz leave spectral holes in the formant range.
+ENCODER_OPTIONS = {"aac_coder": "fast", "aac_pns": "0", "cutoff": "8000"}
 # -3 dBFS leaves room for the overshoot of AAC decoding. `latency` keeps the line times exact.
 LIMITER_OPTIONS = "limit=0.71:attack=3:release=30:level=false:latency=true"
 

@@ -4,7 +4,7 @@ from tempfile import TemporaryDirectory
 from earword.speech.encoding import create_silence, encode_m4a
 from earword.speech.synthesizer import SpeechSynthesizer, Utterance
 
-# Phones and Bluetooth headsets swallow the first moment of playback.
+# Phones and Bluetooth headsets drop the first samples of playback.
 PADDING_SEC = 0.15
 
 
