@@ -1,6 +1,9 @@
 """The API in production: `uvicorn --factory earword.production_api:create_production_app`."""
 
+import sys
+
 from fastapi import FastAPI
+from uvicorn.config import STARTUP_FAILURE
 
 from earword.accounts.mail import create_mailer
 from earword.accounts.oidc import OidcIdentityProvider
@@ -12,11 +15,16 @@ from earword.settings import OidcSettings, ServerSettings, SmtpSettings
 
 
 def create_production_app() -> FastAPI:
-    settings = ServerSettings()
-    adapters = create_api_adapters(
-        settings,
-        identity_provider=OidcIdentityProvider(OidcSettings()),
-        mailer=create_mailer(SmtpSettings()),
-        store_clients=create_store_clients(BillingSettings()),
-    )
+    try:
+        settings = ServerSettings()
+        adapters = create_api_adapters(
+            settings,
+            identity_provider=OidcIdentityProvider(OidcSettings()),
+            mailer=create_mailer(SmtpSettings()),
+            store_clients=create_store_clients(BillingSettings()),
+        )
+    except (OSError, ValueError) as error:
+        print(f"The API cannot start: {error}", file=sys.stderr)
+        # With --workers, Uvicorn endlessly restarts a process that exits with any other status.
+        sys.exit(STARTUP_FAILURE)
     return create_app(settings, adapters)

@@ -12,6 +12,8 @@ LOOPBACK_HOSTS = ("localhost", "127.0.0.1", "[::1]")
 class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(
         env_prefix="EARWORD_",
+        # Makes an error name the variable rather than the field.
+        alias_generator=lambda field_name: f"EARWORD_{field_name.upper()}",
         env_ignore_empty=True,
         validate_by_name=True,
         hide_input_in_errors=True,

@@ -12,5 +12,5 @@ def test_no_store_is_enabled_by_default():
 def test_enabled_store_requires_its_credentials(monkeypatch):
     monkeypatch.setenv("EARWORD_BILLING_STORES", '["app_store"]')
 
-    with pytest.raises(ValidationError, match="app_store_private_key_path"):
+    with pytest.raises(ValidationError, match="EARWORD_APP_STORE_PRIVATE_KEY_PATH"):
         create_store_clients(BillingSettings())
