@@ -1,4 +1,3 @@
-import gc
 from dataclasses import dataclass, field
 
 from earword.accounts.identity import IdentityProvider
@@ -34,15 +33,12 @@ def create_api_adapters(
     store_clients: StoreClients,
 ) -> ApiAdapters:
     """Add the adapters that are the same in production and in development."""
-    dictionary = load_dictionary(DictionarySettings().wordnet_directory)
-    # Otherwise each full garbage collection pauses all requests to traverse the dictionary.
-    gc.freeze()
     return ApiAdapters(
         identity_provider=identity_provider,
         mailer=mailer,
         audio_storage=create_audio_storage(settings),
         lesson_queue=CeleryLessonQueue(create_celery_app(settings)),
-        dictionary=dictionary,
+        dictionary=load_dictionary(DictionarySettings().wordnet_directory),
         speech_synthesizer=create_speech_synthesizer(SpeechSettings()),
         store_clients=store_clients,
     )

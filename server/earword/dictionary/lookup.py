@@ -1,5 +1,6 @@
 """Word lookup: the learner dictionary first, then WordNet."""
 
+import gc
 from collections.abc import Sequence
 from functools import cached_property
 from pathlib import Path
@@ -68,8 +69,16 @@ class Dictionary:
 
 
 def load_dictionary(wordnet_directory: Path, entry_directory: Path = ENTRY_DIRECTORY) -> Dictionary:
-    get_token_forms("load")  # lemminflect reads its data on first use, which would delay a request.
-    return Dictionary(read_entries(entry_directory), WordNet(wordnet_directory), Pronunciations())
+    # The dictionary lives as long as the process. Garbage collections that traverse it would slow
+    # the load and, later, pause all requests.
+    gc.disable()
+    try:
+        get_token_forms("load")  # lemminflect reads its data on first use.
+        entries = read_entries(entry_directory)
+        return Dictionary(entries, WordNet(wordnet_directory), Pronunciations())
+    finally:
+        gc.freeze()
+        gc.enable()
 
 
 def _sort_senses(senses: list[SenseT], preferred_parts_of_speech: PartsOfSpeech) -> list[SenseT]:
