@@ -1,4 +1,5 @@
 import boto3
+import httpx2
 import pytest
 import requests
 from moto import mock_aws
@@ -23,6 +24,10 @@ def test_lesson_audio_is_served_from_the_bucket(ready_lesson):
     response = requests.get(ready_lesson["audioUrl"])
 
     assert (response.headers["content-type"], response.content) == ("audio/mp4", FAKE_AUDIO)
+
+
+def test_presigned_url_expires_after_twelve_hours(ready_lesson):
+    assert httpx2.URL(ready_lesson["audioUrl"]).params["X-Amz-Expires"] == str(12 * 3600)
 
 
 def test_deleting_the_lesson_empties_the_bucket(learner, ready_lesson, bucket):

@@ -31,6 +31,12 @@ def test_lessons_older_than_a_week_do_not_count(learner, session_factory):
     assert learner.get_remaining_lesson_count() == FREE_LESSONS_PER_WEEK
 
 
+def test_another_learners_lessons_do_not_count(learner, other_learner):
+    create_lessons(other_learner, FREE_LESSONS_PER_WEEK)
+
+    assert learner.get_remaining_lesson_count() == FREE_LESSONS_PER_WEEK
+
+
 def test_deleting_a_ready_lesson_refunds_nothing(learner, ready_lesson):
     learner.delete(f"/lessons/{ready_lesson['id']}")
 

@@ -16,6 +16,15 @@ def test_new_account_has_nothing_to_pull(learner):
     assert (page["revision"], page["hasMore"]) == (0, False)
 
 
+def test_pull_leaves_out_another_learners_rows(learner, ready_lesson, other_learner):
+    texts = ["one", "two", "three"]
+    other_learner.add_ready_words(texts)
+
+    page = other_learner.pull()
+
+    assert [word["text"] for word in page["words"]] == texts
+
+
 def test_pull_returns_only_rows_after_the_cursor(learner):
     learner.add_word("candid")
     learner.push(build_operation("updateSettings", fields={"defaultSpeed": 2}))
