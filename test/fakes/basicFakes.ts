@@ -1,5 +1,3 @@
-import { buildTestLoginRequest } from "@dev/test-login/testLoginProvider";
-
 import type {
   AppLifecycle,
   Clipboard,
@@ -9,6 +7,7 @@ import type {
   NetworkState,
   SecretStore,
 } from "@/platform/adapters";
+import { buildTestLoginRequest } from "@dev/test-login/testLoginProvider";
 
 export class FakeEventSource<Event> {
   private readonly listeners = new Set<(event: Event) => void>();

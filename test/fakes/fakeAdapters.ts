@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import type { Adapters, HttpTransport } from "@/platform/adapters";
 import { FakeBilling } from "@dev/billing/fakeBilling";
 import { SAMPLE_AUDIO_FIELDS } from "@dev/in-memory-server/cannedContent";
 import { InMemoryServer } from "@dev/in-memory-server/inMemoryServer";
-
-import type { Adapters, HttpTransport } from "@/platform/adapters";
 
 import {
   FakeAppLifecycle,

@@ -1,6 +1,5 @@
-import { addWords, advanceTime, openSession } from "@test/session";
-
 import { getLesson } from "@/storage/lessonRepository";
+import { addWords, advanceTime, openSession } from "@test/session";
 
 const MINUTE_MS = 60_000;
 

@@ -1,6 +1,5 @@
-import { addWords, advanceDays, createLesson, getWord, openSession } from "@test/session";
-
 import { getLesson } from "@/storage/lessonRepository";
+import { addWords, advanceDays, createLesson, getWord, openSession } from "@test/session";
 
 async function openSessionWithReviewedWord(text = "blunt") {
   const { services } = await openSession();

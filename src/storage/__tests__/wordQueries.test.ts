@@ -1,10 +1,9 @@
-import { addWords, advanceDays, openSession } from "@test/session";
-
 import { toLocalDate } from "@/domain/localDate";
 import type { Stage } from "@/domain/schedule";
 import type { Word } from "@/domain/word";
 import type { SqlExecutor } from "@/platform/adapters";
 import type { UserServices } from "@/services/userServices";
+import { addWords, advanceDays, openSession } from "@test/session";
 
 import { getDueWords, getSuggestedWords, searchWords } from "../wordQueries";
 
