@@ -1,7 +1,8 @@
-import { launchApp, press, renderApp } from "@test/renderApp";
-import { addWords } from "@test/session";
 import { screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
+
+import { launchApp, press, renderApp } from "@test/renderApp";
+import { addWords } from "@test/session";
 
 function setLaunchUrl(url: string) {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
