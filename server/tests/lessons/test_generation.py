@@ -141,6 +141,17 @@ def test_stalled_attempt_cannot_publish_over_its_successor(
     assert client.get(successor_urls[0]).status_code == 200
 
 
+def test_attempt_whose_lease_expired_cannot_publish(
+    learner, lesson_id, run_job, renderer, expire_leases, count_remaining_files
+):
+    renderer.interruption = expire_leases
+
+    run_job()
+
+    lesson = learner.get_lesson(lesson_id)
+    assert (lesson["generationStep"], count_remaining_files()) == ("queued", 0)
+
+
 def test_deleting_the_lesson_mid_generation_leaves_no_file_or_charge(
     learner, lesson_id, run_job, renderer, settings
 ):
