@@ -19,7 +19,8 @@ for (const { colorScheme, viewport } of DISPLAYS) {
 
     await tourScreens(page, async (screenName) => {
       await waitForAnimations(page);
-      const results = await new AxeBuilder({ page }).analyze();
+      // The app has no frames, so axe needs no second page to merge its results.
+      const results = await new AxeBuilder({ page }).setLegacyMode().analyze();
       for (const { id, impact, nodes } of results.violations) {
         if (impact !== "serious" && impact !== "critical") continue;
         violations.push(`${screenName}: ${id}: ${nodes[0]?.html}`);

@@ -38,8 +38,10 @@ export async function tourScreens(page: Page, visit: VisitScreen) {
 async function tourVocabulary(page: Page, visit: VisitScreen) {
   await openTab(page, "Words");
   await expect(getButton(page, /^candid/)).toContainText("honest and open, even");
+  await expect(page.getByRole("radio", { name: /^Learned [1-9]/ })).toBeVisible();
   await visit("words");
   await getButton(page, /^resilient/).click();
+  await expect(page.getByRole("heading", { name: "Examples" })).toBeVisible();
   await visit("word-detail");
   await getButton(page, "Back").click();
 
@@ -57,9 +59,11 @@ async function tourVocabulary(page: Page, visit: VisitScreen) {
   await openTab(page, "Topics");
   await visit("topics");
   await getButton(page, /^Travel/).click();
+  await expect(page.getByText(/^Tap \+ to save/)).toBeVisible();
   await visit("topic-detail");
   await getButton(page, "Back").click();
   await openTab(page, "Progress");
+  await expect(page.getByText("Learned each week")).toBeVisible();
   await visit("progress");
 }
 
@@ -79,6 +83,7 @@ async function tourListening(page: Page, visit: VisitScreen) {
 
   await getButton(page, "New lesson").click();
   await getButton(page, "Add all").click();
+  await expect(getButton(page, "Generate")).toBeEnabled();
   await visit("create-lesson");
   await page.getByRole("radio", { name: /^5/ }).click();
   await getButton(page, "Generate").click();
@@ -94,6 +99,7 @@ async function tourHome(page: Page, visit: VisitScreen) {
   await visit("review");
   await getButton(page, "Close").click();
   await getButton(page, "Settings").click();
+  await expect(getButton(page, "Upgrade")).toBeVisible();
   await visit("settings");
   await getButton(page, "Upgrade").click();
   await expect(getButton(page, "Subscribe")).toBeVisible();
