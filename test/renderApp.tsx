@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { App } from "@/App";
 import type { UserServices } from "@/services/userServices";
@@ -9,20 +10,27 @@ import { advanceTime, openSession } from "./session";
 
 interface RenderOptions {
   adapters?: FakeAdapters;
+  fontScale?: number;
   /** Prepares the learner's data through the real services before the app launches. */
   seed?(services: UserServices): Promise<unknown>;
 }
 
 /** Launches the whole app, signed in, on fake adapters and the in-memory server. */
-export async function renderApp({ adapters = createFakeAdapters(), seed }: RenderOptions = {}) {
+export async function renderApp({
+  adapters = createFakeAdapters(),
+  fontScale,
+  seed,
+}: RenderOptions = {}) {
   const { services, sessionManager } = await openSession(adapters);
   await seed?.(services);
   await sessionManager.close();
-  return launchApp(adapters);
+  return launchApp(adapters, fontScale);
 }
 
 /** Launches the app with whatever session the adapters hold. */
-export async function launchApp(adapters = createFakeAdapters()) {
+export async function launchApp(adapters = createFakeAdapters(), fontScale = 1) {
+  // React Native's Jest preset reports a fontScale of 2, which selects the large-text layouts.
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
   // Compiling WebAssembly takes real time, which the fake clock cannot advance.
   await loadSqlJs();
   render(<App adapters={adapters} />);

@@ -7,6 +7,8 @@ export const lightColors = {
   accent: "#4353B0",
   onAccent: "#FFFFFF",
   accentSoft: "#E9EBF9",
+  /** The accent on a fill of the text colour, such as a toast. */
+  inverseAccent: "#A9B4FF",
   danger: "#B3261E",
   onDanger: "#FFFFFF",
   scrim: "rgba(18, 18, 23, 0.5)",
@@ -39,6 +41,7 @@ export const darkColors: Colors = {
   accent: "#A9B4FF",
   onAccent: "#121217",
   accentSoft: "#282C4D",
+  inverseAccent: "#4353B0",
   danger: "#F2B8B5",
   onDanger: "#121217",
   scrim: "rgba(0, 0, 0, 0.65)",

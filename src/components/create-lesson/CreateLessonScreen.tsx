@@ -11,6 +11,7 @@ import { describeQuota } from "@/components/upgrade/describeQuota";
 import { UpgradeSheet } from "@/components/upgrade/UpgradeSheet";
 import { formatCount } from "@/domain/formatting";
 import { MIN_LESSON_WORD_COUNT } from "@/domain/lesson";
+import type { Word } from "@/domain/word";
 import { describeError } from "@/hooks/queryClient";
 import { useAccount } from "@/hooks/useAccount";
 import { useIsOnline, useServices } from "@/hooks/useServices";
@@ -53,7 +54,7 @@ export function CreateLessonScreen({
 
   const readyWords = selection.words.filter((word) => word.enrichStatus === "ready");
   const plan = { wordIds: readyWords.map((word) => word.id), targetMinutes };
-  const blockerText = describeBlocker(isOnline, readyWords.length);
+  const blockerText = describeBlocker(isOnline, selection.words);
   const footer = (
     <>
       <Text variant="caption" color="textMuted" isCentered maxFontSizeMultiplier={1.3}>
@@ -90,9 +91,12 @@ export function CreateLessonScreen({
   );
 }
 
-function describeBlocker(isOnline: boolean, readyCount: number): string | null {
-  if (!isOnline) return "You need a connection to make a lesson";
-  const missingCount = MIN_LESSON_WORD_COUNT - readyCount;
-  if (missingCount <= 0) return null;
-  return `Choose at least ${formatCount(missingCount, readyCount > 0 ? "more word" : "word")}`;
+function describeBlocker(isOnline: boolean, words: Word[]): string | null {
+  if (!isOnline) return "You need a connection to create a lesson";
+  const usableWords = words.filter((word) => word.enrichStatus !== "failed");
+  const readyCount = usableWords.filter((word) => word.enrichStatus === "ready").length;
+  if (readyCount >= MIN_LESSON_WORD_COUNT) return null;
+  const missingCount = MIN_LESSON_WORD_COUNT - usableWords.length;
+  if (missingCount <= 0) return "Waiting for the meanings of your words";
+  return `Choose at least ${formatCount(missingCount, usableWords.length > 0 ? "more word" : "word")}`;
 }

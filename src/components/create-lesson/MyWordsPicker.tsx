@@ -23,7 +23,7 @@ export function MyWordsPicker({ selection }: { selection: WordSelection }): Reac
         label="Search"
         isLabelHidden
         icon="magnify"
-        placeholder="Search your words"
+        placeholder="Search"
         autoCapitalize="none"
         autoCorrect={false}
         value={searchText}
@@ -36,7 +36,7 @@ export function MyWordsPicker({ selection }: { selection: WordSelection }): Reac
           selection={selection}
           getCaption={(word) => word.definition ?? "No meaning yet"}
         />
-        {words?.length === 0 && <Text color="textMuted">No words here. Try “Type words”.</Text>}
+        {words?.length === 0 && <Text color="textMuted">No words found. Try “Type words”.</Text>}
         {words?.length === limit && (
           <Button label="Show more" variant="link" onPress={() => setLimit(limit + PAGE_SIZE)} />
         )}

@@ -7,6 +7,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
+import { formatWordList } from "@/domain/formatting";
 import { MAX_LESSON_WORD_COUNT, MIN_LESSON_WORD_COUNT } from "@/domain/lesson";
 import type { Word } from "@/domain/word";
 import { radii, sizes, spacing } from "@/theme/tokens";
@@ -64,8 +65,12 @@ export function SelectedWordsCard({ selection, onOpenMenu }: SelectedWordsCardPr
 
 function getHint(words: Word[]): string | null {
   if (words.length === 0) return "Tap + to choose the words for this lesson.";
-  if (words.some((word) => word.enrichStatus === "failed")) {
-    return "Grey words have no meaning yet, so they are left out. You can fix them in Words.";
+  const failedTexts = words.flatMap((word) =>
+    word.enrichStatus === "failed" ? `“${word.text}”` : [],
+  );
+  if (failedTexts.length > 0) {
+    const pronoun = failedTexts.length === 1 ? "it" : "them";
+    return `We have no meaning for ${formatWordList(failedTexts, failedTexts.length)}, so the lesson leaves ${pronoun} out. You can fix ${pronoun} in Words.`;
   }
   const hasPendingWord = words.some((word) => word.enrichStatus === "pending");
   return hasPendingWord ? "Grey words join as soon as their meaning is ready." : null;
@@ -102,5 +107,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentSoft,
   },
   unready: { backgroundColor: colors.border },
-  label: { flexShrink: 1, fontSize: 17 },
+  label: { flexShrink: 1, minWidth: 0, fontSize: 17 },
 }));

@@ -5,8 +5,8 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListItem } from "@/components/ui/ListItem";
 import { Sheet } from "@/components/ui/Sheet";
-import { formatCount } from "@/domain/formatting";
 import { type AddWordsResult, getSavedIds } from "@/services/wordService";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { MyWordsPicker } from "./MyWordsPicker";
 import { Suggestions } from "./Suggestions";
@@ -32,6 +32,7 @@ interface WordSourceSheetProps {
 
 export function WordSourceSheet(props: WordSourceSheetProps): ReactElement {
   const { selection, view, isOpen, onChangeView, onClose } = props;
+  const isLargeText = useIsLargeText();
   const [draft] = useState(() => new WordEntryDraft());
 
   function handleTypedWords(result: AddWordsResult): void {
@@ -40,7 +41,7 @@ export function WordSourceSheet(props: WordSourceSheetProps): ReactElement {
   }
 
   const isPicker = view !== "Add words" && view !== "Type words";
-  const doneLabel = `Done · ${formatCount(selection.words.length, "word")}`;
+  const doneLabel = isLargeText ? "Done" : `Done (${selection.words.length})`;
   return (
     <Sheet
       title={view}

@@ -23,7 +23,7 @@ export function DueWordsCard(): ReactElement | null {
   const isAnyDue = due.dueCount > 0;
   const dueTexts = due.words.map((word) => word.text);
   const idleText = nextWord
-    ? `None now. Next: ${formatDueDate(nextWord.schedule.dueDate, today).toLowerCase()}`
+    ? `Next review ${formatDueDate(nextWord.schedule.dueDate, today).toLowerCase()}`
     : "Reviews start when your words have meanings.";
   return (
     <Card>

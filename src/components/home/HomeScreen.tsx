@@ -45,7 +45,7 @@ export function HomeScreen(): ReactElement {
           <EmptyState
             icon="bookmark-plus-outline"
             title="Save your first word"
-            message="Add a word that you met today. With three words, you can make your first lesson."
+            message="Add a word that you met today. With three words, you can create your first lesson."
           >
             <Button label="Add words" onPress={() => setIsAddingWords(true)} />
             <Button

@@ -24,13 +24,15 @@ export function LatestLessons(): ReactElement | null {
     />
   );
   return (
-    <View>
+    <>
       <SectionHeader title="Latest lessons" action={seeAllButton} />
-      {lessons.map((lesson, index) => (
-        <CardRow key={lesson.id} index={index} rowCount={lessons.length}>
-          <LessonRow lesson={lesson} />
-        </CardRow>
-      ))}
-    </View>
+      <View>
+        {lessons.map((lesson, index) => (
+          <CardRow key={lesson.id} index={index} rowCount={lessons.length}>
+            <LessonRow lesson={lesson} />
+          </CardRow>
+        ))}
+      </View>
+    </>
   );
 }

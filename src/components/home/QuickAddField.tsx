@@ -7,9 +7,11 @@ import { TextField } from "@/components/ui/TextField";
 import { useServices } from "@/hooks/useServices";
 import { describeAddResult, useWordEntry, WORD_INPUT_PROPS } from "@/hooks/useWordEntry";
 import { type AddWordsResult, getSavedIds } from "@/services/wordService";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 export function QuickAddField(): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { toasts } = useServices();
 
   function handleSaved(result: AddWordsResult): void {
@@ -31,7 +33,7 @@ export function QuickAddField(): ReactElement {
       label="Add a word"
       isLabelHidden
       icon="plus"
-      placeholder="Add words, with commas"
+      placeholder={isLargeText ? "Add words" : "Add words, with commas"}
       returnKeyType="done"
       value={entry.text}
       errorMessages={entry.errorMessages}

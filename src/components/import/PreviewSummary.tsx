@@ -37,7 +37,7 @@ export function PreviewSummary({ preview, onChangeColumn }: PreviewSummaryProps)
         {columnOptions.length > 1 && (
           <>
             <Text variant="overline" color="textMuted" style={styles.columnLabel}>
-              English words are in
+              Column with the words
             </Text>
             <Row role="radiogroup" aria-label="Column with the English words" gap="sm" isWrapping>
               {columnOptions.map(({ columnIndex, label, isDefault }) => (

@@ -6,6 +6,7 @@ import { CoverArt } from "@/components/ui/CoverArt";
 import { Fill, Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { type ColorName, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 interface LessonSummaryProps {
   lesson: LessonRecord;
@@ -21,9 +22,10 @@ export function LessonSummary({
   statusColor,
   children,
 }: LessonSummaryProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Row style={styles.summary}>
-      <CoverArt id={lesson.id} wordCount={lesson.words.length} />
+      {!isLargeText && <CoverArt id={lesson.id} wordCount={lesson.words.length} />}
       <Fill>
         <Text variant="label" numberOfLines={3}>
           {lesson.title}

@@ -5,6 +5,7 @@ import { Text } from "@/components/ui/Text";
 import { useLessonDownload } from "@/hooks/useDownloads";
 import type { CoverPalette } from "@/theme/coverPalettes";
 import { radii, sizes, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { DownloadControl } from "./DownloadControl";
 import { DownloadIndicator } from "./DownloadIndicator";
@@ -19,6 +20,7 @@ export function PlayerDownloadButton({
   palette,
 }: PlayerDownloadButtonProps): ReactElement {
   const download = useLessonDownload(lessonId);
+  const isLargeText = useIsLargeText();
   const labels = {
     none: "Download",
     queued: "Waiting",
@@ -32,15 +34,17 @@ export function PlayerDownloadButton({
       style={[styles.pill, { backgroundColor: palette.shade }]}
     >
       <DownloadIndicator download={download} size={20} color="onCover" />
-      <Text
-        variant="captionStrong"
-        color="onCover"
-        maxFontSizeMultiplier={1.3}
-        numberOfLines={1}
-        style={styles.label}
-      >
-        {labels[download.status]}
-      </Text>
+      {!isLargeText && (
+        <Text
+          variant="captionStrong"
+          color="onCover"
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {labels[download.status]}
+        </Text>
+      )}
     </DownloadControl>
   );
 }

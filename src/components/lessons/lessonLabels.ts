@@ -22,7 +22,7 @@ const PAUSE_LABELS = {
 };
 
 export function describeGeneration(lesson: LessonRecord, isOnline: boolean): string {
-  const step = isOnline ? STEP_LABELS[lesson.generationStep ?? "queued"] : "you are offline";
+  const step = isOnline ? STEP_LABELS[lesson.generationStep ?? "queued"] : "you're offline";
   return `Generating · ${step}`;
 }
 

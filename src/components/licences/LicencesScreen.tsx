@@ -10,7 +10,7 @@ export function LicencesScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title="Licences" />}>
       {CREDITS.map((credit) => (
-        <Card key={credit.name} overline={credit.use}>
+        <Card accessible tabIndex={0} key={credit.name} overline={credit.use}>
           <Text variant="label">{credit.name}</Text>
           <Text variant="caption" color="textMuted" selectable>
             {credit.notice}

@@ -69,7 +69,8 @@ export function FinishSummary({ palette }: { palette: CoverPalette }): ReactElem
           </Touchable>
         ) : (
           <Button
-            label="Create a new lesson"
+            label="Create lesson"
+            icon="waveform"
             variant="soft"
             onPress={() => navigation.navigate("CreateLesson")}
           />

@@ -10,7 +10,7 @@ import { selectLineIndex } from "@/services/playback/playbackState";
 import type { CoverPalette } from "@/theme/coverPalettes";
 import { radii, spacing, textVariants } from "@/theme/tokens";
 
-import { useIsCompact } from "./playerLayout";
+import { CONTROL_FONT_SCALE_LIMIT, useIsCompact } from "./playerLayout";
 
 export function QuestionCard({ palette }: { palette: CoverPalette }): ReactElement | null {
   const isCompact = useIsCompact();
@@ -21,7 +21,12 @@ export function QuestionCard({ palette }: { palette: CoverPalette }): ReactEleme
   return (
     <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
       <View style={[styles.card, { backgroundColor: palette.shade }]}>
-        <Text variant={isCompact ? "label" : "heading"} color="onCover" isCentered>
+        <Text
+          variant={isCompact ? "label" : "heading"}
+          color="onCover"
+          isCentered
+          maxFontSizeMultiplier={CONTROL_FONT_SCALE_LIMIT}
+        >
           {question.lines.map((line) => line.text).join(" ")}
         </Text>
         <Row gap="sm" style={styles.answerRow}>
@@ -49,5 +54,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   answerRow: { minHeight: textVariants.word.lineHeight, justifyContent: "center" },
-  answer: { flexShrink: 1 },
+  answer: { flexShrink: 1, minWidth: 0 },
 });

@@ -39,6 +39,7 @@ export const TranscriptLine = memo(function TranscriptLine(props: TranscriptLine
       <Text
         variant={line.lineType === "word" ? "word" : spokenVariant}
         color={isCurrent ? "onCover" : "onCoverMuted"}
+        maxFontSizeMultiplier={1.6}
       >
         {isConcealed ? "• • •" : line.text}
       </Text>

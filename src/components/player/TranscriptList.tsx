@@ -5,12 +5,14 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import type { LessonLine } from "@/api/types";
 import { Button } from "@/components/ui/Button";
+import { IconButton } from "@/components/ui/IconButton";
 import { Fill } from "@/components/ui/Row";
 import { usePlayback } from "@/hooks/usePlayback";
 import { useServices } from "@/hooks/useServices";
 import { selectLineIndex } from "@/services/playback/playbackState";
 import type { CoverPalette } from "@/theme/coverPalettes";
 import { spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { TranscriptLine } from "./TranscriptLine";
 import { useTranscriptFollowing } from "./useTranscriptFollowing";
@@ -57,17 +59,17 @@ export function TranscriptList({ palette }: { palette: CoverPalette }): ReactEle
       />
       <EdgeFade edge="top" color={palette.primary} />
       <EdgeFade edge="bottom" color={palette.primary} />
-      {!isFollowing && (
-        <Button
-          label="Back to current line"
-          icon="target"
-          variant="surface"
-          isCompact
-          style={styles.followButton}
-          onPress={startFollowing}
-        />
-      )}
+      {!isFollowing && <FollowButton onPress={startFollowing} />}
     </Fill>
+  );
+}
+
+function FollowButton({ onPress }: { onPress(): void }): ReactElement {
+  const props = { label: "Back to current line", icon: "target", onPress } as const;
+  return useIsLargeText() ? (
+    <IconButton {...props} fill="surface" style={[styles.followButton, styles.corner]} />
+  ) : (
+    <Button {...props} variant="surface" isCompact style={styles.followButton} />
   );
 }
 
@@ -92,4 +94,5 @@ const styles = StyleSheet.create({
   content: { paddingVertical: spacing.lg },
   fade: { position: "absolute", left: 0, right: 0, height: spacing.lg, pointerEvents: "none" },
   followButton: { position: "absolute", bottom: spacing.sm, alignSelf: "center" },
+  corner: { right: spacing.lg },
 });

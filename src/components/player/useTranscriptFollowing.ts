@@ -11,6 +11,8 @@ const VIEW_POSITION = 0.3;
 /** Scroll events within this time after a programmatic scroll belong to it. */
 const SCROLL_ANIMATION_TIMEOUT_MS = 1200;
 const IDLE_TIMEOUT_MS = 12_000;
+/** Playback advances less than this between two status updates. */
+const MIN_SEEK_SEC = 3;
 
 interface TranscriptFollowing {
   isFollowing: boolean;
@@ -20,7 +22,7 @@ interface TranscriptFollowing {
   handleScroll(): void;
 }
 
-/** Keeps the current line in view, except from the learner's scroll until `IDLE_TIMEOUT_MS`. */
+/** Keeps the current line in view, except from the learner's scroll until a seek or `IDLE_TIMEOUT_MS`. */
 export function useTranscriptFollowing(
   listRef: RefObject<FlashListRef<LessonLine> | null>,
 ): TranscriptFollowing {
@@ -50,9 +52,10 @@ export function useTranscriptFollowing(
   useEffect(
     () =>
       store.subscribe((state, previousState) => {
-        const hasLineChanged = selectLineIndex(state) !== selectLineIndex(previousState);
+        if (selectLineIndex(state) === selectLineIndex(previousState)) return;
+        const isSeek = Math.abs(state.positionSec - previousState.positionSec) > MIN_SEEK_SEC;
         const isIdle = Date.now() - manualScrollAtMs.current >= IDLE_TIMEOUT_MS;
-        if (hasLineChanged && isIdle) startFollowing();
+        if (isSeek || isIdle) startFollowing();
       }),
     [startFollowing, store],
   );

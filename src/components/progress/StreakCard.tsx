@@ -8,18 +8,22 @@ import { Text } from "@/components/ui/Text";
 import { formatNumber } from "@/domain/formatting";
 import type { Streak } from "@/domain/progress";
 import { radii, sizes } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 import { useColors } from "@/theme/useTheme";
 
 export function StreakCard({ streak }: { streak: Streak }): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const hasStreak = streak.dayCount > 0;
   const backgroundColor = hasStreak ? colors.learningFill : colors.background;
   return (
     <Card accessible>
       <Row>
-        <View style={[styles.badge, { backgroundColor }]}>
-          <Icon name="fire" size={30} color={hasStreak ? "learningText" : "textMuted"} />
-        </View>
+        {!isLargeText && (
+          <View style={[styles.badge, { backgroundColor }]}>
+            <Icon name="fire" size={30} color={hasStreak ? "learningText" : "textMuted"} />
+          </View>
+        )}
         <Fill>
           <Text variant="heading">
             {hasStreak ? `${formatNumber(streak.dayCount)}-day streak` : "No streak yet"}
@@ -35,7 +39,7 @@ export function StreakCard({ streak }: { streak: Streak }): ReactElement {
 
 function describeNextStep({ dayCount, includesToday }: Streak): string {
   if (includesToday) return "Today counts. See you tomorrow!";
-  return dayCount > 0 ? "One review today keeps it going" : "One review starts it";
+  return dayCount > 0 ? "One review today keeps it going." : "One review starts it.";
 }
 
 const styles = StyleSheet.create({

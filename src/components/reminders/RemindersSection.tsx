@@ -39,7 +39,7 @@ export function RemindersSection(): ReactElement | null {
         <ListItem
           icon="bell-off-outline"
           title="Turn on notifications"
-          subtitle={isDenied ? "Opens your phone's settings" : "Reminders need them"}
+          subtitle={isDenied ? "Opens your phone's settings" : "So that Earword can remind you"}
           accessory={<Icon name="chevron-right" color="textMuted" />}
           onPress={isDenied ? openSystemSettings : requestPermission}
         />

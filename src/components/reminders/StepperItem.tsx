@@ -5,6 +5,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { sizes, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 interface Step<Value> {
   label: string;
@@ -23,6 +24,7 @@ interface StepperItemProps<Value> {
 
 export function StepperItem<Value>(props: StepperItemProps<Value>): ReactElement {
   const { title, value, decrement, increment, formatValue, onChange } = props;
+  const isLargeText = useIsLargeText();
 
   function renderButton(icon: "minus" | "plus", step: Step<Value>): ReactElement {
     return (
@@ -44,8 +46,10 @@ export function StepperItem<Value>(props: StepperItemProps<Value>): ReactElement
 
   return (
     <Row isSpaced isWrapping gap="sm" style={styles.item}>
-      <Text variant="label">{title}</Text>
-      <Row gap="xs">
+      <Text variant="label" style={isLargeText && styles.stacked}>
+        {title}
+      </Text>
+      <Row gap="xs" isSpaced style={isLargeText && styles.stacked}>
         {renderButton("minus", decrement)}
         <Text variant="label" isCentered style={styles.value}>
           {formatValue(value)}
@@ -58,5 +62,6 @@ export function StepperItem<Value>(props: StepperItemProps<Value>): ReactElement
 
 const styles = StyleSheet.create({
   item: { minHeight: sizes.button, paddingVertical: spacing.xs },
+  stacked: { width: "100%" },
   value: { minWidth: sizes.cover, fontVariant: ["tabular-nums"] },
 });

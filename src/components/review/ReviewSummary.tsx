@@ -59,7 +59,7 @@ export function ReviewSummary({ header, answeredWords }: ReviewSummaryProps): Re
               <WordSummary word={word} />
             </Row>
           ))}
-          <Button label="Make a lesson" icon="waveform" variant="soft" onPress={openCreateLesson} />
+          <Button label="Create lesson" icon="waveform" variant="soft" onPress={openCreateLesson} />
         </Card>
       )}
     </Screen>

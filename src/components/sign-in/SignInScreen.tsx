@@ -26,19 +26,19 @@ export function SignInScreen(): ReactElement {
   const errorMessage = status === "refused" || status === "failed" ? ERROR_MESSAGES[status] : null;
 
   return (
-    <ScrollView bounces={false} style={styles.screen} contentContainerStyle={styles.content}>
-      <StatusBar style="light" />
-      <View style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}>
-        <Arcs size={width} color={colors.onCover} dotCount={7} opacity={0.55} />
-        <Text role="heading" variant="display" color="onCover" maxFontSizeMultiplier={1}>
-          Earword
-        </Text>
-        <Text variant="lead" color="onCoverMuted">
-          Your words, in your ears.
-        </Text>
-      </View>
-      <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>
-        <View>
+    <View style={styles.screen}>
+      <ScrollView tabIndex={0} bounces={false} contentContainerStyle={styles.content}>
+        <StatusBar style="light" />
+        <View style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}>
+          <Arcs size={width} color={colors.onCover} dotCount={7} opacity={0.4} />
+          <Text role="heading" variant="display" color="onCover" maxFontSizeMultiplier={1}>
+            Earword
+          </Text>
+          <Text variant="lead" color="onCoverMuted">
+            Your words, in your ears.
+          </Text>
+        </View>
+        <View style={styles.panel}>
           <ListItem
             icon="bookmark-plus-outline"
             title="Save the words you meet"
@@ -55,6 +55,8 @@ export function SignInScreen(): ReactElement {
             subtitle="Review each word before you forget it."
           />
         </View>
+      </ScrollView>
+      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
         {errorMessage && (
           <Text role="alert" variant="captionStrong" color="danger" isCentered>
             {errorMessage}
@@ -66,12 +68,12 @@ export function SignInScreen(): ReactElement {
           onPress={signIn}
         />
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  screen: { backgroundColor: COVER_PALETTES[0].primary },
+  screen: { flex: 1, backgroundColor: COVER_PALETTES[0].primary },
   content: { flexGrow: 1 },
   hero: {
     flexGrow: 1,
@@ -79,9 +81,15 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xl,
     paddingBottom: spacing.xxl,
   },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    paddingTop: spacing.sm,
+    backgroundColor: colors.background,
+  },
   panel: {
-    gap: spacing.lg,
     padding: spacing.xl,
+    paddingBottom: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.background,

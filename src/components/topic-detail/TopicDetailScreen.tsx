@@ -49,8 +49,8 @@ function TopicWordList({ topic }: { topic: Topic }): ReactElement {
       header={<StackHeader action={addAllButton} />}
       footer={
         <Button
-          label="Make a lesson"
-          icon="headphones"
+          label="Create lesson"
+          icon="waveform"
           isBusy={isMakingLesson}
           onPress={makeLesson}
         />

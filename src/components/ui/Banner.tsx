@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radii, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 import { useColors } from "@/theme/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -18,12 +19,15 @@ interface BannerProps {
 
 export function Banner({ icon, message, tone = "info", children }: BannerProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const isWarning = tone === "warning";
   const backgroundColor = isWarning ? colors.learningFill : colors.accentSoft;
   return (
     <View style={[styles.banner, { backgroundColor }]}>
       <Row>
-        <Icon name={icon} size={22} color={isWarning ? "learningText" : "accent"} />
+        {!isLargeText && (
+          <Icon name={icon} size={22} color={isWarning ? "learningText" : "accent"} />
+        )}
         <Fill>
           <Text variant="caption">{message}</Text>
         </Fill>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { type ColorName, radii, sizes, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 import { useColors } from "@/theme/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -38,6 +39,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { fill, content } = VARIANT_COLORS[variant];
   return (
     <Touchable
@@ -52,7 +54,7 @@ export function Button({
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[content]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={content} />}
+      {icon && !isBusy && !isLargeText && <Icon name={icon} size={20} color={content} />}
       <Text
         variant={isCompact ? "captionStrong" : "label"}
         color={content}
@@ -76,7 +78,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.card,
   },
-  compact: { minHeight: sizes.touchTarget, borderRadius: radii.pill },
+  compact: { maxWidth: "100%", minHeight: sizes.touchTarget, borderRadius: radii.pill },
   link: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, paddingHorizontal: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -22,7 +22,7 @@ export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): Rea
       onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      <Text variant="captionStrong" color={isSelected ? "background" : "text"}>
+      <Text variant="captionStrong" color={isSelected ? "background" : "text"} numberOfLines={1}>
         {label}
       </Text>
     </Touchable>
@@ -31,6 +31,7 @@ export function ChoiceChip({ label, isSelected, onPress }: ChoiceChipProps): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   chip: {
+    maxWidth: "100%",
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     alignItems: "center",

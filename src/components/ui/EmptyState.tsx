@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import Svg, { Circle } from "react-native-svg";
 
 import { spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 import { useColors } from "@/theme/useTheme";
 
 import { Icon, type IconName } from "./Icon";
@@ -19,22 +20,10 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactElement {
-  const { accent, accentSoft } = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.illustration}>
-        <Svg viewBox="-66 -66 132 132" style={StyleSheet.absoluteFill}>
-          <Circle r={34} fill={accentSoft} />
-          <Circle r={48} fill="none" stroke={accent} strokeOpacity={0.35} />
-          <Circle r={62} fill="none" stroke={accent} strokeOpacity={0.2} />
-          <Circle cx={34} cy={-34} r={4} fill={accent} />
-          <Circle cx={-58} cy={22} r={3.5} fill={accent} />
-          <Circle cx={31} cy={53.7} r={3} fill={accent} />
-        </Svg>
-        <View>
-          <Icon name={icon} size={32} color="accent" />
-        </View>
-      </View>
+      {!isLargeText && <Illustration icon={icon} />}
       <Text role="heading" variant="heading" isCentered>
         {title}
       </Text>
@@ -42,6 +31,25 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
         {message}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}
+    </View>
+  );
+}
+
+function Illustration({ icon }: { icon: IconName }): ReactElement {
+  const { accent, accentSoft } = useColors();
+  return (
+    <View aria-hidden style={styles.illustration}>
+      <Svg viewBox="-66 -66 132 132" style={StyleSheet.absoluteFill}>
+        <Circle r={34} fill={accentSoft} />
+        <Circle r={48} fill="none" stroke={accent} strokeOpacity={0.35} />
+        <Circle r={62} fill="none" stroke={accent} strokeOpacity={0.2} />
+        <Circle cx={34} cy={-34} r={4} fill={accent} />
+        <Circle cx={-58} cy={22} r={3.5} fill={accent} />
+        <Circle cx={31} cy={53.7} r={3} fill={accent} />
+      </Svg>
+      <View>
+        <Icon name={icon} size={32} color="accent" />
+      </View>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { sizes, spacing } from "@/theme/tokens";
 
@@ -8,15 +8,24 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
+/** Below this width, "Good afternoon" in the title size wraps beside the Settings button. */
+const MIN_FULL_TITLE_WIDTH = 350;
+
 interface HeaderProps {
   title: string;
   action?: ReactNode;
 }
 
 export function TabHeader({ title, action }: HeaderProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
   return (
     <Row style={styles.tabHeader}>
-      <Text role="heading" variant="title" style={styles.title}>
+      <Text
+        role="heading"
+        variant={isNarrow ? "heading" : "title"}
+        maxFontSizeMultiplier={isNarrow ? 1.2 : 1}
+        style={styles.title}
+      >
         {title}
       </Text>
       {action}
@@ -41,7 +50,14 @@ export function StackHeader({
         />
       </View>
       {title && (
-        <Text role="heading" variant="label" isCentered numberOfLines={2} style={styles.title}>
+        <Text
+          role="heading"
+          variant="label"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}
@@ -52,11 +68,11 @@ export function StackHeader({
 
 export function SectionHeader({ title, action }: HeaderProps): ReactElement {
   return (
-    <Row>
-      <Text role="heading" variant="section" style={styles.title}>
+    <Row isWrapping>
+      <Text role="heading" variant="section" style={styles.sectionTitle}>
         {title}
       </Text>
-      <View style={styles.sectionAction}>{action}</View>
+      {action && <View style={styles.sectionAction}>{action}</View>}
     </Row>
   );
 }
@@ -69,6 +85,7 @@ const styles = StyleSheet.create({
   },
   stackHeader: { justifyContent: "space-between", padding: spacing.xs },
   title: { flex: 1 },
+  sectionTitle: { flexGrow: 1, flexShrink: 1 },
   // A button keeps its touch target without making the header taller than its title.
   sectionAction: { marginVertical: -spacing.sm },
   side: { minWidth: sizes.cover },

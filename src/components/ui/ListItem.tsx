@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { type ColorName, sizes, spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { Icon, type IconName } from "./Icon";
 import { Fill, Row } from "./Row";
@@ -25,10 +26,11 @@ export function ListItem({
   accessory,
   ...props
 }: ListItemProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
-    <Row style={styles.item}>
-      {icon && <Icon name={icon} color={color ?? "accent"} />}
-      <Fill>
+    <Row isWrapping={isLargeText} style={styles.item}>
+      {icon && !isLargeText && <Icon name={icon} color={color ?? "accent"} />}
+      <Fill style={isLargeText && styles.largeText}>
         <Text variant="label" color={color}>
           {title}
         </Text>
@@ -46,4 +48,6 @@ export function ListItem({
 
 const styles = StyleSheet.create({
   item: { minHeight: sizes.button, paddingVertical: spacing.sm },
+  // An accessory that leaves the text less than this width moves below it.
+  largeText: { minWidth: 220 },
 });

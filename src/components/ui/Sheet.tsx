@@ -69,29 +69,28 @@ export function Sheet({ title, isOpen, onClose, action, children }: SheetProps):
       backgroundComponent={Background}
       handleComponent={Handle}
       keyboardBlurBehavior="restore"
+      overDragResistanceFactor={0}
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-label={title}
-          aria-modal
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-        >
-          <Row>
-            <Fill>
-              <Text role="heading" variant="heading">
-                {title}
-              </Text>
-            </Fill>
-            {action || <IconButton icon="close" label="Close" fill="surface" onPress={onClose} />}
-          </Row>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <Fill role="dialog" aria-label={title} aria-modal onAccessibilityEscape={onClose}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <View style={styles.header}>
+            <Row>
+              <Fill>
+                <Text role="heading" variant="heading" maxFontSizeMultiplier={1.15}>
+                  {title}
+                </Text>
+              </Fill>
+              {action || <IconButton icon="close" label="Close" fill="surface" onPress={onClose} />}
+            </Row>
+          </View>
+          <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </Fill>
     </BottomSheetModal>
   );
 }
@@ -134,6 +133,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.textMuted,
     opacity: 0.4,
+  },
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.background,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -4,7 +4,17 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { type ColorName, type TextVariant, textVariants } from "@/theme/tokens";
 import { useColors } from "@/theme/useTheme";
 
-const LARGE_FONT_SIZE = 24;
+/** Large variants grow less, as in the system's own text styles, so that words do not break. */
+const FONT_SCALE_LIMITS: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  headword: 1.3,
+  title: 1.3,
+  heading: 1.3,
+  word: 1.5,
+  lead: 1.7,
+  transcript: 1.7,
+};
+const DEFAULT_FONT_SCALE_LIMIT = 2;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -23,7 +33,7 @@ export function Text({
   const variantStyle = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? DEFAULT_FONT_SCALE_LIMIT}
       style={[variantStyle, { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...props}
     />

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, KeyboardAvoidingView } from "react-native";
+import { AccessibilityInfo, KeyboardAvoidingView, Pressable } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -44,9 +44,17 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
           entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
           style={[styles.toast, !action && styles.passive]}
         >
-          <Text variant="caption" color="background" style={styles.message}>
-            {toast.message}
-          </Text>
+          {/* A toast with an action can cover a control, so a tap on its message dismisses it. */}
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={styles.message}
+            onPress={() => toasts.dismiss()}
+          >
+            <Text variant="caption" color="background">
+              {toast.message}
+            </Text>
+          </Pressable>
           {action && (
             <Touchable
               style={styles.action}
@@ -55,7 +63,7 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
                 action.onPress();
               }}
             >
-              <Text variant="captionStrong" color="accentSoft">
+              <Text variant="captionStrong" color="inverseAccent">
                 {action.label}
               </Text>
             </Touchable>
@@ -87,5 +95,10 @@ const useStyles = createThemedStyles((colors) => ({
   },
   passive: { pointerEvents: "none" },
   message: { flexShrink: 1, paddingVertical: spacing.md },
-  action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: "center" },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+  },
 }));

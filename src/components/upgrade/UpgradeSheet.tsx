@@ -30,7 +30,7 @@ function PlanComparison(): ReactElement {
       <ListItem
         icon="infinity"
         title="Unlimited lessons"
-        subtitle="Make a new one whenever you have new words."
+        subtitle="Create one whenever you have new words."
       />
       {quotaText && (
         <ListItem icon="calendar-clock" title="Or stay free" subtitle={`${quotaText}.`} />

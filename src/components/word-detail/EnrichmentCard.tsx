@@ -8,9 +8,10 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Fill, Row } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
+import { usePendingMeaningText } from "@/components/words/usePendingMeaningText";
 import { formatSentence } from "@/domain/formatting";
 import type { Word } from "@/domain/word";
-import { useIsOnline, useServices } from "@/hooks/useServices";
+import { useServices } from "@/hooks/useServices";
 import { useColors } from "@/theme/useTheme";
 
 import { useReplaceSpelling } from "./useReplaceSpelling";
@@ -27,14 +28,12 @@ export function EnrichmentCard({ word }: { word: Word }): ReactElement {
 
 function PendingEnrichment(): ReactElement {
   const colors = useColors();
-  const isOnline = useIsOnline();
+  const pendingText = usePendingMeaningText();
   return (
     <Row>
       <ActivityIndicator aria-label="Finding the meaning" color={colors.accent} />
       <Fill>
-        <Text color="textMuted">
-          {isOnline ? "Finding the meaning…" : "The meaning will arrive when you're online."}
-        </Text>
+        <Text color="textMuted">{pendingText}</Text>
       </Fill>
     </Row>
   );

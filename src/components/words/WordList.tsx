@@ -2,19 +2,23 @@ import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useEffect, useRef, useState } from "react";
 
 import { CardRow } from "@/components/ui/Card";
-import { EmptyState, LoadingState } from "@/components/ui/EmptyState";
+import { LoadingState } from "@/components/ui/EmptyState";
 import { listContentStyle } from "@/components/ui/Screen";
-import { STAGE_LABELS } from "@/domain/formatting";
 import type { Word } from "@/domain/word";
 import { useToday } from "@/hooks/useToday";
 import { useDeleteWord, useWordSearch } from "@/hooks/useWords";
 import type { WordFilter } from "@/storage/wordQueries";
 
+import { NoMatches } from "./NoMatches";
 import { WordRow } from "./WordRow";
 
 const PAGE_SIZE = 60;
 
-export function WordList({ searchText, stage }: WordFilter): ReactElement {
+interface WordListProps extends WordFilter {
+  onClearStage(): void;
+}
+
+export function WordList({ searchText, stage, onClearStage }: WordListProps): ReactElement {
   const today = useToday();
   const deleteWord = useDeleteWord();
   const listRef = useRef<FlashListRef<Word>>(null);
@@ -41,31 +45,14 @@ export function WordList({ searchText, stage }: WordFilter): ReactElement {
       onEndReached={() => {
         if (words.length === limit) setPaging({ filterKey, limit: limit + PAGE_SIZE });
       }}
-      ListEmptyComponent={<NoMatches searchText={searchText} stage={stage} />}
+      ListEmptyComponent={
+        <NoMatches searchText={searchText} stage={stage} onClearStage={onClearStage} />
+      }
       renderItem={({ item, index }) => (
         <CardRow index={index} rowCount={words.length}>
           <WordRow word={item} today={today} onDelete={deleteWord} />
         </CardRow>
       )}
-    />
-  );
-}
-
-function NoMatches({ searchText, stage }: WordFilter): ReactElement {
-  if (stage && searchText === "") {
-    return (
-      <EmptyState
-        icon="stairs-up"
-        title={`No words in ${STAGE_LABELS[stage]}`}
-        message="Words start in New. Lessons and reviews move them to Learning, then to Learned."
-      />
-    );
-  }
-  return (
-    <EmptyState
-      icon="magnify"
-      title="No matches"
-      message="Check the spelling, or tap + to add it as a new word."
     />
   );
 }

@@ -10,6 +10,7 @@ import { formatDueDate } from "@/domain/formatting";
 import type { LocalDate } from "@/domain/localDate";
 import type { Word } from "@/domain/word";
 import { spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { WordSummary } from "./WordSummary";
 
@@ -21,18 +22,19 @@ interface WordRowProps {
 
 export const WordRow = memo(function WordRow({ word, today, onDelete }: WordRowProps) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const deleteWord = (): void => onDelete(word);
   return (
     <SwipeToDelete onDelete={deleteWord}>
       <Touchable
         {...buildDeleteActionProps(deleteWord)}
-        style={styles.row}
+        style={[styles.row, isLargeText && styles.stackedRow]}
         onPress={() => navigation.navigate("WordDetail", { wordId: word.id })}
       >
         <WordSummary word={word} />
-        <View style={styles.schedule}>
+        <View style={isLargeText ? styles.stackedSchedule : styles.schedule}>
           <StageChip stage={word.schedule.stage} />
-          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="small" color="textMuted" maxFontSizeMultiplier={1.5}>
             {formatDueDate(word.schedule.dueDate, today)}
           </Text>
         </View>
@@ -49,5 +51,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  stackedRow: { flexWrap: "wrap", rowGap: spacing.xs },
+  stackedSchedule: { width: "100%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
   schedule: { alignItems: "flex-end", gap: spacing.xs },
 });

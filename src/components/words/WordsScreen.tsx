@@ -14,6 +14,7 @@ import { STAGES } from "@/domain/schedule";
 import { sumStageCounts, useStageCounts } from "@/hooks/useWords";
 import type { TabParamList } from "@/navigation/routes";
 import { spacing } from "@/theme/tokens";
+import { useIsLargeText } from "@/theme/useIsLargeText";
 
 import { StageFilter } from "./StageFilter";
 import { WordList } from "./WordList";
@@ -22,6 +23,7 @@ type WordsScreenProps = BottomTabScreenProps<TabParamList, "Words">;
 
 export function WordsScreen({ navigation, route }: WordsScreenProps): ReactElement {
   const counts = useStageCounts();
+  const isLargeText = useIsLargeText();
   const [searchText, setSearchText] = useState("");
   const [isAddingWords, setIsAddingWords] = useState(false);
   const stage = STAGES.find((candidate) => candidate === route.params?.stage) ?? null;
@@ -49,7 +51,7 @@ export function WordsScreen({ navigation, route }: WordsScreenProps): ReactEleme
         <>
           <View style={styles.search}>
             <SearchField
-              placeholder={`Search ${formatCount(wordCount, "word")}`}
+              placeholder={isLargeText ? "Search" : `Search ${formatCount(wordCount, "word")}`}
               value={searchText}
               onChangeText={setSearchText}
             />
@@ -59,7 +61,11 @@ export function WordsScreen({ navigation, route }: WordsScreenProps): ReactEleme
             selectedStage={stage}
             onSelect={(newStage) => navigation.setParams({ stage: newStage ?? undefined })}
           />
-          <WordList searchText={searchText} stage={stage} />
+          <WordList
+            searchText={searchText}
+            stage={stage}
+            onClearStage={() => navigation.setParams({ stage: undefined })}
+          />
         </>
       )}
       <AddWordsSheet isOpen={isAddingWords} onClose={() => setIsAddingWords(false)} />

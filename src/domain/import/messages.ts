@@ -14,7 +14,7 @@ export const FILE_ERROR_MESSAGES: Record<FileErrorCode, { title: string; advice:
   },
   pdf: {
     title: UNREADABLE_TITLE,
-    advice: "This is a PDF. Copy its words into a text file, or paste them into Add Words.",
+    advice: "This is a PDF. Copy its words into a text file, or paste them into “Add words”.",
   },
   document: {
     title: UNREADABLE_TITLE,

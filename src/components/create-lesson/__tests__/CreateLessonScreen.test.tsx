@@ -1,8 +1,8 @@
-import { advanceApp, press, renderApp, setOnline, typeText } from "@test/renderApp";
-import { addWords, createLesson } from "@test/session";
 import { screen } from "@testing-library/react-native";
 
 import type { UserServices } from "@/services/userServices";
+import { advanceApp, press, renderApp, setOnline, typeText } from "@test/renderApp";
+import { addWords, createLesson } from "@test/session";
 
 async function openCreateLesson(prepare?: (services: UserServices) => Promise<unknown>) {
   const app = await renderApp({
@@ -96,6 +96,7 @@ test("a topic word is saved and selected", async () => {
   await press(/Job interviews/);
 
   await press(/^leverage/, "checkbox");
+  await press(/^Done/);
 
   expect(screen.getByRole("button", { name: "Remove leverage" })).toBeOnTheScreen();
 });
@@ -111,4 +112,22 @@ test("the weekly limit opens the upgrade sheet with the next free date", async (
 
   expect(screen.getByText("Earword Premium")).toBeOnTheScreen();
   expect(screen.getAllByText(/next free lesson is on Monday 18 January/)).not.toHaveLength(0);
+});
+
+test("three pending words ask the learner to wait, not to choose more", async () => {
+  const { server } = await openCreateLesson();
+  server.expiredTokens.add("learner");
+
+  await typeWords("wistful, elated, dread");
+
+  expect(screen.getByText("Waiting for the meanings of your words")).toBeOnTheScreen();
+});
+
+test("a typed word that has no meaning is named as left out", async () => {
+  await openCreateLesson();
+
+  await typeWords("resiliant");
+  await advanceApp(5000);
+
+  expect(screen.getByText(/^We have no meaning for “resiliant”/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { advanceApp, press, renderApp, typeText } from "@test/renderApp";
 import { addWords } from "@test/session";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 test("the quick-add field saves several words", async () => {
   await renderApp();
@@ -28,4 +28,20 @@ test("an expired session offers sign-in and keeps the words visible", async () =
 
   expect(screen.getByRole("button", { name: "Sign in" })).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "1 New" })).toBeOnTheScreen();
+});
+
+test("a tap on a toast's message dismisses it", async () => {
+  await renderApp();
+  await typeText("Add a word", "blunt");
+  await press("Add");
+
+  fireEvent.press(screen.getByText("1 added"));
+
+  expect(screen.queryByRole("button", { name: "View" })).toBeNull();
+});
+
+test("large text shortens the quick-add placeholder", async () => {
+  await renderApp({ fontScale: 2 });
+
+  expect(screen.getByPlaceholderText("Add words")).toBeOnTheScreen();
 });

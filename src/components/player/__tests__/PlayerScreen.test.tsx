@@ -66,7 +66,16 @@ test("the transcript follows again after the learner stops scrolling", async () 
 
   await advanceApp(20_000);
 
-  expect(screen.queryByText("Back to current line")).toBeNull();
+  expect(screen.queryByRole("button", { name: "Back to current line" })).toBeNull();
+});
+
+test("the transcript follows again as soon as the learner seeks", async () => {
+  await renderPlayer();
+  fireEvent(screen.getByTestId("transcript"), "scrollBeginDrag");
+
+  await press("Forward 15 seconds");
+
+  expect(screen.queryByRole("button", { name: "Back to current line" })).toBeNull();
 });
 
 test("an answer is concealed until it is spoken", async () => {

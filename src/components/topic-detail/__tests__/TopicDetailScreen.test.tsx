@@ -65,10 +65,10 @@ test("Add all saves the remaining words and updates the topic's card", async () 
   expect(screen.getByRole("button", { name: /^Job interviews/ })).toHaveTextContent(/all\ssaved/);
 });
 
-test("Make a lesson opens Create Lesson with ten of the topic's words", async () => {
+test("the lesson button opens Create Lesson with ten of the topic's words", async () => {
   await openTopic();
 
-  await press("Make a lesson");
+  await press("Create lesson");
 
   expect(screen.getAllByRole("button", { name: /^Remove / })).toHaveLength(10);
 });

@@ -1,6 +1,7 @@
+import { act, screen } from "@testing-library/react-native";
+
 import { createFakeAdapters, type FakeAdapters } from "@test/fakes/fakeAdapters";
 import { advanceApp, press, renderApp } from "@test/renderApp";
-import { act, screen } from "@testing-library/react-native";
 
 async function openUpgradeSheet(adapters = createFakeAdapters()) {
   await renderApp({ adapters });
@@ -40,6 +41,7 @@ test("a payment whose receipt did not reach the server completes later", async (
   const adapters = await openUpgradeSheet();
   adapters.server.switches.unreachable = true;
   await press("Subscribe");
+  await press("Close");
   adapters.server.switches.unreachable = false;
 
   await returnToForeground(adapters);
