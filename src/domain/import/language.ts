@@ -7,14 +7,14 @@ export const MIN_KNOWN_RATIO = 0.5;
 /** Added to the row count, so that two or three unusual words cannot mark a column as foreign. */
 const FOREIGN_RATIO_SMOOTHING = 3;
 /** Other languages share some spellings with English, such as "but", "franc" and "Gift". */
-const MAX_SHARED_SPELLING_RATIO = 0.34;
+const MAX_SHARED_SPELLING_RATIO = 0.3;
 
 /** Spellings that are common in other Latin-script languages and rare in English. */
 const FOREIGN_SPELLING =
   /[^ -~]|(?:[aiou]|[ai]r|[^e]en|ung|[hk]eit|eu[rx]|m[ae]k|dad|ny)$|sz|cz|rz|sch|ij|aa|uu|^(?:der|die|das|el|la|le|les|il|une?) /i;
 /** Spellings that identify an English word that is too rare for the bundled list. */
 const ENGLISH_SPELLING =
-  /(?:ous|ive|ness|less|ful|ly|ing|i[sz]e|ship|ed|ic|ical|ity|ate|is[mth]|ify)$|th|wh|gh|ph|ea[^u]|ow|^to /i;
+  /(?:ous|ive|ness|less|ful|ly|ing|i[sz]e|ship|ed|ic|ical|ity|ate|is[mh]|ify)$|th|wh|gh|ph|ea[^u]|ow|^to /i;
 
 let knownWords: Set<string> | undefined;
 

@@ -221,7 +221,7 @@ describe("only the English words are offered", () => {
       "Neno,Maana\ncandid,wazi\nput up with,vumilia\nthrive,stawi",
     ],
     ["German first", "ehrlich;candid\nertragen;put up with\nWachstum;thrive"],
-    ["French first", "franc,candid\nsupporter,put up with\ngrandir,thrive"],
+    ["French first", "franc,candid\nsubir,put up with\ngrandir,thrive"],
     ["Indonesian first", "jujur - candid\nmenahan - put up with\nberkembang - thrive"],
     ["a category before its words", "Emotions: candid, put up with, thrive"],
     ["a column for each category", "Adjectives\tVerbs\ncandid\tput up with\n\tthrive"],
