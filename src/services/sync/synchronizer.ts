@@ -20,6 +20,8 @@ import { enqueueRepairedWords, enqueueReupload } from "./reupload";
 import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
 
 const PUSH_BATCH_SIZE = 250;
+/** In characters, and well below the server's limit in bytes. */
+const MAX_PUSH_BODY_LENGTH = 1_000_000;
 const REPLAY_BATCH_SIZE = 500;
 export const FLUSH_TIMEOUT_MS = 5000;
 const INVALID_OPERATION = "invalid_operation";
@@ -86,15 +88,24 @@ export class Synchronizer {
 
   /** Halves a batch that is too large for the server, until an oversized operation is alone. */
   private async sendOperations(operations: SyncOperation[]): Promise<OperationResult[]> {
-    const { api } = this.context;
+    const results = await this.postOperations(operations);
+    if (results) return results;
+    if (operations.length === 1) return operations.map(buildInvalidResult);
+    const middleIndex = Math.ceil(operations.length / 2);
+    const firstResults = await this.sendOperations(operations.slice(0, middleIndex));
+    return [...firstResults, ...(await this.sendOperations(operations.slice(middleIndex)))];
+  }
+
+  /** Resolves to null when the request body is too large. */
+  private async postOperations(operations: SyncOperation[]): Promise<OperationResult[] | null> {
+    const body = { operations };
+    // A server that refuses an upload midway can close the connection before its 413 is read.
+    if (JSON.stringify(body).length > MAX_PUSH_BODY_LENGTH) return null;
     try {
-      return (await readBody(api.POST("/sync/push", { body: { operations } }))).results;
+      return (await readBody(this.context.api.POST("/sync/push", { body }))).results;
     } catch (error) {
-      if (!hasStatus(error, 413)) throw error;
-      if (operations.length === 1) return operations.map(buildInvalidResult);
-      const middleIndex = Math.ceil(operations.length / 2);
-      const firstResults = await this.sendOperations(operations.slice(0, middleIndex));
-      return [...firstResults, ...(await this.sendOperations(operations.slice(middleIndex)))];
+      if (hasStatus(error, 413)) return null;
+      throw error;
     }
   }
 

@@ -65,6 +65,23 @@ test("a pull of several pages reports its progress until it ends", async () => {
   expect(fractions).toEqual([0.25, null]);
 });
 
+test.each([
+  ["closes the connection", 2e6, () => Promise.reject(new TypeError("write EPIPE"))],
+  ["answers 413", 2e4, async () => new Response(null, { status: 413 })],
+])("an oversized operation blocks no other when the server %s", async (_name, length, refuse) => {
+  const { adapters, server, services } = await openSession();
+  const [oversizedWordId, validWordId] = await addWords(services, "blunt", "candid");
+  const { fetch } = adapters.http;
+  adapters.http.fetch = async (request, options) =>
+    (await request.clone().text()).length > length ? refuse() : fetch(request, options);
+  await services.words.updateWord(oversizedWordId!, { note: "x".repeat(length) });
+  await services.words.updateWord(validWordId!, { note: "valid" });
+
+  await services.synchronizer.pushOutbox();
+
+  expect(server.getLearner("learner").words.get(validWordId!)?.note).toBe("valid");
+});
+
 describe("flushOutbox", () => {
   test("leaves nothing unsynced when the server is reachable", async () => {
     const { services } = await openSession();
