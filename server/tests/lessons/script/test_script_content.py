@@ -1,11 +1,16 @@
 from itertools import pairwise
+from random import Random
 
 import pytest
 
 from earword.lessons.script.estimate import estimate_lesson
 from earword.lessons.script.gaps import GAP, contains_headword, mask_headword
+from earword.lessons.script.line_builder import LineBuilder
+from earword.lessons.script.pace import Pace
+from earword.lessons.script.questions import build_definition_question
 from earword.lessons.script.speaking import split_endings
 from earword.lessons.script.title import build_lesson_title
+from earword.lessons.script.wording import Wording
 from earword.lessons.word_lookup import look_up_lesson_words
 from tests.lessons.script.script_factories import (
     FakeTimedSynthesizer,
@@ -134,18 +139,14 @@ def test_a_spelling_question_says_the_word_without_showing_it():
     assert not any(contains_headword("candid", line.text) for line in question_lines)
 
 
-def test_a_question_about_the_meaning_names_the_word(words):
-    script = build_timed_script(words[:3], 15)
+def test_a_question_about_the_meaning_names_the_word():
+    word = build_thin_word("candid", "honest")
+    builder = LineBuilder(word, Wording(Random(0), ["candid"], is_concise=False), Pace.RELAXED)
 
-    questions = [
-        (word, line)
-        for word in words[:3]
-        for line, next_line in pairwise(script.get_word_lines(word))
-        if next_line.line_type == "answer" and word.definition in next_line.text
-    ]
+    lines = build_definition_question(builder).lines
 
-    assert questions
-    assert all(contains_headword(word.headword, line.text) for word, line in questions)
+    (question,) = [line for line in lines if line.line_type == "question"]
+    assert "“candid”" in question.text
 
 
 def test_the_quiz_mixes_meaning_questions_and_gap_sentences(words):
