@@ -1,6 +1,7 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
 import { advanceApp, press, renderApp, typeText } from "@test/renderApp";
 import { addWords } from "@test/session";
-import { fireEvent, screen } from "@testing-library/react-native";
 
 test("the quick-add field saves several words", async () => {
   await renderApp();
