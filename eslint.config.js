@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 
 /** Each directory of src/ may import only the ones after it. */
 const LAYERS = ["components", "hooks", "services", "storage", "platform", "domain"];

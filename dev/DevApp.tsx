@@ -1,10 +1,9 @@
-import Constants from "expo-constants";
-import { lazy, type ReactElement, Suspense } from "react";
-import { Platform } from "react-native";
-
 import type { Adapters } from "@/platform/adapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 import { createHttpTransport } from "@/platform/expo/httpTransport";
+import Constants from "expo-constants";
+import { lazy, type ReactElement, Suspense } from "react";
+import { Platform } from "react-native";
 
 import { FakeBilling } from "./billing/fakeBilling";
 import { showTestStoreDialog, TestStoreDialog } from "./billing/TestStoreDialog";

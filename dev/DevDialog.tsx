@@ -1,11 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Modal } from "react-native";
-
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/useTheme";
+import type { ReactElement, ReactNode } from "react";
+import { KeyboardAvoidingView, Modal } from "react-native";
 
 interface DevDialogProps {
   title: string;

@@ -1,7 +1,6 @@
+import { ListItem } from "@/components/ui/ListItem";
 import type { ReactElement } from "react";
 import { createStore, useStore } from "zustand";
-
-import { ListItem } from "@/components/ui/ListItem";
 
 import { DevDialog } from "../DevDialog";
 import type { PurchaseStatus } from "./fakeBilling";

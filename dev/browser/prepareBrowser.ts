@@ -1,11 +1,10 @@
+import type { Adapters } from "@/platform/adapters";
+import { basicAdapters } from "@/platform/expo/basicAdapters";
+import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 import { LoadSkiaWeb } from "@shopify/react-native-skia/lib/module/web";
 import canvasKitAsset from "canvaskit-wasm/bin/full/canvaskit.wasm";
 import { Asset } from "expo-asset";
 import { TextInput } from "react-native";
-
-import type { Adapters } from "@/platform/adapters";
-import { basicAdapters } from "@/platform/expo/basicAdapters";
-import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 
 import { createBrowserAudioPlayers } from "./browserAudioPlayers";
 import { browserDocumentExchange } from "./browserDocumentExchange";

@@ -1,11 +1,10 @@
-import { subDays } from "date-fns/subDays";
-
 import type { SyncOperation } from "@/api/types";
 import { TOPICS } from "@/data/topics";
 import { toLocalDate } from "@/domain/localDate";
 import { applyReviewEvent, createSchedule, isDue, type ReviewEvent } from "@/domain/schedule";
 import { createWordId } from "@/domain/wordText";
 import { buildAddEventOperation } from "@/services/sync/operations";
+import { subDays } from "date-fns/subDays";
 
 const WORDS_PER_TOPIC = [18, 16, 14, 20, 3, 12];
 const HISTORY_DAY_COUNT = 96;

@@ -1,6 +1,5 @@
-import { type Context, Hono } from "hono";
-
 import { capitalize, formatWordList } from "@/domain/formatting";
+import { type Context, Hono } from "hono";
 
 import { buildSampleTranscript, SAMPLE_AUDIO_FIELDS } from "./cannedContent";
 import type { LearnerData } from "./learnerData";

@@ -1,8 +1,7 @@
-import { type ReactElement, useState } from "react";
-import { useStore } from "zustand";
-
 import { ListItem } from "@/components/ui/ListItem";
 import { TextField } from "@/components/ui/TextField";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
 
 import { DevDialog } from "../DevDialog";
 import { testLoginStore } from "./testLoginProvider";

@@ -1,7 +1,6 @@
-import { createStore } from "zustand/vanilla";
-
 import type { SignInRequest } from "@/api/types";
 import type { IdentityProvider } from "@/platform/adapters";
+import { createStore } from "zustand/vanilla";
 
 /** `finish` is set while a sign-in waits for the dialog's choice. */
 export const testLoginStore = createStore<{ finish: ((loginName: string | null) => void) | null }>(

@@ -3,7 +3,6 @@ import type { SignInRequest } from "@/api/types";
 import type { AudioPlayer } from "./audioPlayer";
 import type { Billing } from "./billing";
 import type { DocumentExchange } from "./documentExchange";
-
 import type { FileStore } from "./fileStore";
 import type { ReminderScheduler } from "./reminderScheduler";
 

@@ -1,5 +1,6 @@
-import { openTab, press, renderApp, setOnline, typeText } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
+
+import { openTab, press, renderApp, setOnline, typeText } from "@test/renderApp";
 
 async function submitWords(text: string) {
   await press("Add words");

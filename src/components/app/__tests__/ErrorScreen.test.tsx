@@ -1,7 +1,8 @@
+import { screen } from "@testing-library/react-native";
+
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { press, renderApp } from "@test/renderApp";
 import { addWords } from "@test/session";
-import { screen } from "@testing-library/react-native";
 
 test("a launch that fails recovers with Try again and keeps the words", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation();

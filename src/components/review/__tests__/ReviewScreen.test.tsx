@@ -1,9 +1,9 @@
-import { openTab, press, renderApp } from "@test/renderApp";
-import { addWords, advanceDays } from "@test/session";
 import { screen } from "@testing-library/react-native";
 
 import { createSchedule } from "@/domain/schedule";
 import { saveSchedules } from "@/storage/scheduleRepository";
+import { openTab, press, renderApp } from "@test/renderApp";
+import { addWords, advanceDays } from "@test/session";
 
 async function openReview(...texts: string[]) {
   await renderApp({

@@ -1,5 +1,6 @@
-import { press, renderApp, setOnline, typeText } from "@test/renderApp";
 import { screen } from "@testing-library/react-native";
+
+import { press, renderApp, setOnline, typeText } from "@test/renderApp";
 
 test("signing out warns about changes that are not synced", async () => {
   const { adapters } = await renderApp();

@@ -1,6 +1,7 @@
+import { screen } from "@testing-library/react-native";
+
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
 import { launchApp, press } from "@test/renderApp";
-import { screen } from "@testing-library/react-native";
 
 test("acceptance check 1: a newly signed-in learner sees the empty Home with zero counts", async () => {
   await launchApp();

@@ -1,9 +1,9 @@
-import { createFakeAdapters } from "@test/fakes/fakeAdapters";
-import { advanceApp, openTab, press, renderApp, typeText } from "@test/renderApp";
-import { addWords } from "@test/session";
 import { screen } from "@testing-library/react-native";
 
 import type { UserServices } from "@/services/userServices";
+import { createFakeAdapters } from "@test/fakes/fakeAdapters";
+import { advanceApp, openTab, press, renderApp, typeText } from "@test/renderApp";
+import { addWords } from "@test/session";
 
 type Prepare = (services: UserServices, wordId: string) => Promise<unknown>;
 
