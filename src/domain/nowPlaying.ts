@@ -23,7 +23,7 @@ const OPEN_QUESTION: NowPlaying = {
   subtitle: "Question: which word is it?",
   overline: "Question",
   headline: "Your turn",
-  detail: "Say the word out loud",
+  detail: "Say your answer out loud",
 };
 
 function isQuestionOpen({ lines }: Transcript, positionSec: number): boolean {

@@ -1,43 +1,65 @@
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
-import { type AccessibilityProps, View } from "react-native";
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type AccessibilityProps, useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
 
+import { ANIMATION_DURATION_MS, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/useTheme";
 
 import { Icon } from "./Icon";
-import { Text } from "./Text";
 import { IsSwipingContext } from "./Touchable";
 
-const ACTION_WIDTH = 112;
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 96;
 
 interface SwipeToDeleteProps {
   onDelete(): void;
   children: ReactNode;
 }
 
+/** One gesture and one animated style per row: ReanimatedSwipeable made lists slow to open. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const { width } = useWindowDimensions();
   const [isSwiping, setIsSwiping] = useState(false);
+  const offset = useSharedValue(0);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  function finishSwipe(shouldDelete: boolean): void {
+    // The list reuses this row for another item, which must not start open.
+    offset.set(0);
+    setIsSwiping(false);
+    if (shouldDelete) onDelete();
+  }
+
+  const pan = Gesture.Pan()
+    .activeOffsetX(-ACTIVATION_DISTANCE)
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
+    .onEnd((event, isCompleted) => {
+      const shouldDelete = isCompleted && event.translationX <= -DELETE_DISTANCE;
+      offset.set(
+        withTiming(shouldDelete ? -width : 0, { duration: ANIMATION_DURATION_MS }, (isFinished) => {
+          if (isFinished) scheduleOnRN(finishSwipe, shouldDelete);
+        }),
+      );
+    });
+
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      rightThreshold={ACTION_WIDTH * 0.8}
-      childrenContainerStyle={styles.content}
-      renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
-      onSwipeableClose={() => setIsSwiping(false)}
-      onSwipeableOpen={() => {
-        // The list reuses this row for another item, which must not start open.
-        swipeableRef.current?.reset();
-        setIsSwiping(false);
-        onDelete();
-      }}
-    >
-      <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
-    </ReanimatedSwipeable>
+    <View>
+      {isSwiping && (
+        <View style={styles.action}>
+          <Icon name="trash-can-outline" color="onDanger" />
+        </View>
+      )}
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <Animated.View style={[styles.content, offsetStyle]}>
+          <IsSwipingContext value={isSwiping}>{children}</IsSwipingContext>
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -51,27 +73,14 @@ export function buildDeleteActionProps(onDelete: () => void): AccessibilityProps
   };
 }
 
-function renderDeleteAction(): ReactElement {
-  return <DeleteAction />;
-}
-
-function DeleteAction(): ReactElement {
-  return (
-    <View aria-hidden style={useStyles().action}>
-      <Icon name="trash-can-outline" color="onDanger" />
-      <Text variant="smallStrong" color="onDanger">
-        Delete
-      </Text>
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.surface },
   action: {
-    width: ACTION_WIDTH,
-    alignItems: "center",
+    position: "absolute",
+    inset: 0,
+    alignItems: "flex-end",
     justifyContent: "center",
+    paddingRight: spacing.xxl,
     backgroundColor: colors.danger,
   },
 }));

@@ -12,7 +12,7 @@ import type { WordFilter } from "@/storage/wordQueries";
 import { NoMatches } from "./NoMatches";
 import { WordRow } from "./WordRow";
 
-const PAGE_SIZE = 60;
+const PAGE_SIZE = 40;
 
 interface WordListProps extends WordFilter {
   onClearStage(): void;
