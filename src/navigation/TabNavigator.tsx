@@ -17,6 +17,7 @@ import { fontFamilies, spacing } from "@/theme/tokens";
 import { useColors } from "@/theme/useTheme";
 
 import type { TabParamList } from "./routes";
+import { usePreloadedTabCount } from "./usePreloadedTabCount";
 import { useReminderNavigation } from "./useReminderNavigation";
 
 const TAB_BAR_HEIGHT = 58;
@@ -29,11 +30,14 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
   Progress: { active: "chart-box", inactive: "chart-box-outline" },
 };
 
+const TAB_NAMES = Object.keys(TAB_ICONS);
+
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const preloadedTabCount = usePreloadedTabCount(TAB_NAMES.length);
   useReminderNavigation();
   return (
     <Tab.Navigator
@@ -45,6 +49,7 @@ export function TabNavigator(): ReactElement {
       )}
       screenOptions={({ route }): BottomTabNavigationOptions => ({
         headerShown: false,
+        lazy: TAB_NAMES.indexOf(route.name) >= preloadedTabCount,
         tabBarAccessibilityLabel: route.name,
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.textMuted,

@@ -28,7 +28,7 @@ const MIGRATION_SCRIPTS = [
     schedule TEXT NOT NULL
   ) WITHOUT ROWID;
   CREATE INDEX schedules_by_due_date ON schedules (due_date, stage, lapses);
-  CREATE INDEX schedules_by_stage ON schedules (stage);
+  CREATE INDEX schedules_by_stage ON schedules (stage, due_date);
   CREATE INDEX schedules_by_learned_date ON schedules (schedule ->> '$.learnedDates[#-1]');
 
   CREATE TABLE stale_schedules (word_id TEXT PRIMARY KEY) WITHOUT ROWID;

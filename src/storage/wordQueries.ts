@@ -11,6 +11,8 @@ import { JSON_VALUES, queryColumn, queryCount } from "./sqlHelpers";
 const IS_REVIEWABLE =
   "word_id NOT IN (SELECT id FROM words WHERE is_deleted OR NOT has_definition)";
 
+const STAGES_IN_REVIEW_ORDER: Stage[] = ["learning", "learned", "new"];
+
 export interface WordFilter {
   searchText: string;
   stage: Stage | null;
@@ -49,7 +51,11 @@ export function getAllWords(sql: SqlExecutor): Promise<Word[]> {
 }
 
 /** Newest first. With search text, matches in the word come before matches in its meaning. */
-export function searchWords(sql: SqlExecutor, filter: WordFilter, limit: number): Promise<Word[]> {
+export async function searchWords(
+  sql: SqlExecutor,
+  filter: WordFilter,
+  limit: number,
+): Promise<Word[]> {
   const searchText = foldForSearch(filter.searchText);
   const selectStageIds = `SELECT id FROM words WHERE is_deleted = 0
     AND (?1 IS NULL OR id IN (SELECT word_id FROM schedules WHERE stage = ?1))`;
@@ -59,11 +65,20 @@ export function searchWords(sql: SqlExecutor, filter: WordFilter, limit: number)
       limit,
     ]);
   }
+  const parameters = [filter.stage, limit, searchText];
+  // The first letters typed match most words. Their prefix matches fill the page without a scan.
+  const prefixMatchIds = await queryColumn<string>(
+    sql,
+    `${selectStageIds} AND search_word BETWEEN ?3 AND ?3 || char(0x10ffff)
+     ORDER BY search_word LIMIT ?2`,
+    parameters,
+  );
+  if (prefixMatchIds.length === limit) return getWords(sql, prefixMatchIds);
   return selectWords(
     sql,
     `${selectStageIds} AND (instr(search_word, ?3) OR instr(search_meaning, ?3))
      ORDER BY instr(search_word, ?3) = 0, instr(search_word, ?3), search_word LIMIT ?2`,
-    [filter.stage, limit, searchText],
+    parameters,
   );
 }
 
@@ -83,13 +98,24 @@ export function countDueWords(sql: SqlExecutor, today: LocalDate): Promise<numbe
 }
 
 /** Learning words come first and New words last, so that a large import delays no review. */
-export function getDueWords(sql: SqlExecutor, today: LocalDate, limit: number): Promise<Word[]> {
-  return selectWords(
-    sql,
-    `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE} AND due_date <= ?
-     ORDER BY stage != 'learning', stage = 'new', due_date, word_id LIMIT ?`,
-    [today, limit],
-  );
+export async function getDueWords(
+  sql: SqlExecutor,
+  today: LocalDate,
+  limit: number,
+): Promise<Word[]> {
+  const words: Word[] = [];
+  // One query per stage reads the index in order, where a single query would sort all due words.
+  for (const stage of STAGES_IN_REVIEW_ORDER) {
+    if (words.length === limit) break;
+    const stageWords = await selectWords(
+      sql,
+      `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE} AND stage = ? AND due_date <= ?
+       ORDER BY due_date, word_id LIMIT ?`,
+      [stage, today, limit - words.length],
+    );
+    words.push(...stageWords);
+  }
+  return words;
 }
 
 export function getSoonestDueWords(sql: SqlExecutor, limit: number): Promise<Word[]> {
@@ -100,7 +126,7 @@ export function getSoonestDueWords(sql: SqlExecutor, limit: number): Promise<Wor
   );
 }
 
-/** Words that are due, New or lapsed, most urgent first. */
+/** Words that are due, New or lapsed, soonest due first. */
 export function getSuggestedWords(
   sql: SqlExecutor,
   today: LocalDate,
@@ -110,7 +136,7 @@ export function getSuggestedWords(
     sql,
     `SELECT word_id FROM schedules WHERE ${IS_REVIEWABLE}
        AND (due_date <= ?1 OR stage = 'new' OR (lapses > 0 AND stage = 'learning'))
-     ORDER BY due_date > ?1, lapses DESC, due_date, word_id LIMIT ?2`,
+     ORDER BY due_date, stage LIMIT ?2`,
     [today, limit],
   );
 }

@@ -1,9 +1,13 @@
-import { StyleSheet, useColorScheme } from "react-native";
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
 
 import { type Colors, darkColors, lightColors } from "./tokens";
 
+/** One subscription to the colour scheme at the root, instead of one in every Text. */
+export const IsDarkContext = createContext(false);
+
 export function useIsDark(): boolean {
-  return useColorScheme() === "dark";
+  return useContext(IsDarkContext);
 }
 
 export function useColors(): Colors {

@@ -1,20 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
-import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-  ReduceMotion,
-} from "react-native-reanimated";
+import { memo, useEffect, useState } from "react";
+import { View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Fill } from "@/components/ui/Row";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
 import type { TopicWord } from "@/data/topics";
-import { ANIMATION_DURATION_MS, radii, sizes, spacing } from "@/theme/tokens";
+import { radii, sizes, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/useTheme";
 
 const HIGHLIGHT_DURATION_MS = 900;
@@ -32,15 +25,17 @@ export const TopicWordRow = memo(function TopicWordRow(props: TopicWordRowProps)
   const { word, savedWordId, onAdd, onCopy } = props;
   const navigation = useNavigation();
   const styles = useStyles();
-  const highlightOpacity = useSharedValue(0);
-  const highlightStyle = useAnimatedStyle(() => ({ opacity: highlightOpacity.get() }));
+  const [isHighlighted, setIsHighlighted] = useState(false);
+
+  useEffect(() => {
+    if (!isHighlighted) return;
+    const timer = setTimeout(() => setIsHighlighted(false), HIGHLIGHT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHighlighted]);
 
   function copyWord(): void {
     onCopy(word.text);
-    const fadeOut = withTiming(0, { duration: ANIMATION_DURATION_MS });
-    highlightOpacity.set(1);
-    // Reduce Motion removes the fade, but the highlight must stay visible for its duration.
-    highlightOpacity.set(withDelay(HIGHLIGHT_DURATION_MS, fadeOut, ReduceMotion.Never));
+    setIsHighlighted(true);
   }
 
   return (
@@ -53,8 +48,7 @@ export const TopicWordRow = memo(function TopicWordRow(props: TopicWordRowProps)
         savedWordId ? navigation.navigate("WordDetail", { wordId: savedWordId }) : onAdd([word])
       }
     >
-      <Animated.View style={[StyleSheet.absoluteFill, styles.highlight, highlightStyle]} />
-      <View style={styles.row}>
+      <View style={[styles.row, isHighlighted && styles.highlight]}>
         <Fill>
           <Text variant="word">{word.text}</Text>
           <Text variant="caption" color="textMuted">

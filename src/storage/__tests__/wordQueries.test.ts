@@ -33,6 +33,14 @@ test("search lists matches in the word before matches in the meaning", async () 
   expect(await search(services, "sample")).toEqual(["unsampled", "blunt"]);
 });
 
+test("a page that prefix matches fill is in alphabetical order", async () => {
+  const { services } = await openSession();
+  const texts = [..."abcdefghijk"].map((letter) => `word ${letter}`);
+  await addWords(services, "a word", ...texts);
+
+  expect(await search(services, "wor")).toEqual(texts.slice(0, 10));
+});
+
 test.each(["%", "_", "' OR 1 --"])("search treats %s as text", async (searchText) => {
   const { services } = await openSession();
   await addWords(services, "blunt");
