@@ -17,6 +17,8 @@ import { useIsLargeText } from "@/theme/useIsLargeText";
 import { TranscriptLine } from "./TranscriptLine";
 import { useTranscriptFollowing } from "./useTranscriptFollowing";
 
+/** The list moves a line at a time, so it needs few rows outside the viewport. */
+const DRAW_DISTANCE = 100;
 const FIXED_CONTENT_POSITION = { disabled: true };
 
 export function TranscriptList({ palette }: { palette: CoverPalette }): ReactElement {
@@ -49,6 +51,7 @@ export function TranscriptList({ palette }: { palette: CoverPalette }): ReactEle
             onPress={playLine}
           />
         )}
+        drawDistance={DRAW_DISTANCE}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={FIXED_CONTENT_POSITION}
         showsVerticalScrollIndicator={false}
