@@ -16,6 +16,8 @@ MAX_FRAME_USE_COUNT = 2
 
 UNSPEAKABLE_PATTERN = re.compile(r"[^A-Za-z ,.?!':;\"-]|\b(?:etc|Mr|Mrs|Ms|Dr|sb|sth|vs)\b|\w\.\w")
 SENTENCE_PATTERN = re.compile(r"\"?[A-Z].*[.?!]\"?")
+QUOTATION_PATTERN = re.compile(r"\u201c(?! )[^\u201c\u201d]+(?<! )\u201d")
+QUOTATION_MARK_PATTERN = re.compile(r"[\u201c\u201d\"]")
 
 
 def find_entry_violations(entry: StoredEntry) -> list[str]:
@@ -71,6 +73,8 @@ def _find_sense_violations(headword: str, sense: StoredSense) -> Iterator[str]:
     sentences = [*sense.examples, *(sense.dialogue or ())]
     if sense.usage_note:
         sentences.append(sense.usage_note)
+        if QUOTATION_MARK_PATTERN.search(QUOTATION_PATTERN.sub("", sense.usage_note)):
+            yield f"usageNote has an unbalanced or straight quotation mark: {sense.usage_note!r}"
     for sentence in sentences:
         if not SENTENCE_PATTERN.fullmatch(anyascii(sentence)):
             yield f"sentence needs a capital letter and final punctuation: {sentence!r}"

@@ -44,6 +44,30 @@ def test_broken_rule_is_reported(fields, expected_message):
     assert expected_message in violation
 
 
+def test_usage_note_with_balanced_quotation_marks_has_no_violations():
+    entry = build_entry("budget", usage_note="“Plan” is wider. Say “on a budget”, not “in budget”.")
+
+    assert find_entry_violations(entry) == []
+
+
+@pytest.mark.parametrize(
+    "usage_note",
+    [
+        "Say “on a budget.",
+        "Say on a budget”.",
+        "Say ”on a budget“.",
+        "Say “on a “budget””.",
+        "Say “on a budget, not “in budget”.",
+        "Say “”.",
+        'Say "on a budget".',
+    ],
+)
+def test_unbalanced_or_straight_quotation_mark_in_a_usage_note_is_reported(usage_note):
+    [violation] = find_entry_violations(build_entry("budget", usage_note=usage_note))
+
+    assert "unbalanced or straight quotation mark" in violation
+
+
 def test_headwords_that_differ_in_hyphens_are_duplicates():
     entries = [build_entry("follow-up"), build_entry("follow up")]
 

@@ -1,6 +1,7 @@
 """Builds the lines about one word."""
 
 import re
+from dataclasses import replace
 
 from lemminflect import getAllLemmas
 
@@ -15,6 +16,11 @@ from earword.speech.synthesizer import Speaker, Utterance
 from earword.speech.text import sanitize_speech_text
 
 INNER_QUOTATION_PATTERN = re.compile("(?<=\\w) \u201c([^\u201d]*)")
+QUOTATION_PATTERN = re.compile("(\u201c[^\u201d]*\u201d)")
+# A letter or a suffix, which is spoken as part of its sentence; "a" is the article.
+WORD_PART_PATTERN = re.compile("\u201c(?:[b-z]|-\\w+)\u201d")
+FINAL_ARTICLE_PATTERN = re.compile(r"\b(?:an?|the) $", re.IGNORECASE)
+CONNECTORS = frozenset({" or ", " and ", ", or ", ", and ", ", not ", ", never ", ", but "})
 
 
 class LineBuilder:
@@ -79,8 +85,12 @@ class LineBuilder:
     ) -> ScriptLine:
         return self.build_line("example", speaker, text, pause, text, is_slow)
 
+    def build_usage_note_line(self, note: str) -> ScriptLine:
+        line = self.build_line("narration", "narrator", note, self.closing_pause, note)
+        return replace(line, utterance=replace(line.utterance, text=_insert_mention_pauses(note)))
+
     def _insert_pause(self, quotation: re.Match[str]) -> str:
-        """Quotation marks are silent, so a comma sets a definition or a mentioned word apart."""
+        """Quotation marks are silent, so a comma sets a definition apart."""
         is_headword = quotation[1].lower() == self.word.headword.lower()
         return quotation[0] if is_headword else f",{quotation[0]}"
 
@@ -90,6 +100,22 @@ class LineBuilder:
             max(sanitize_speech_text(spelling).lower().split(" "), key=len) in spoken_text
             for spelling, _ in self._pronunciations
         )
+
+
+def _insert_mention_pauses(note: str) -> str:
+    """Put commas around the quotations in `note`, because quotation marks are silent."""
+    # Quotations have the odd indexes, and the text around them has the even ones.
+    segments = QUOTATION_PATTERN.split(note)
+    spoken_segments = segments.copy()
+    for index in range(1, len(segments), 2):
+        preceding_text, quotation, following_text = segments[index - 1 : index + 2]
+        if WORD_PART_PATTERN.fullmatch(quotation) or FINAL_ARTICLE_PATTERN.search(preceding_text):
+            continue
+        if re.search(r"\w $", preceding_text) and preceding_text not in CONNECTORS:
+            spoken_segments[index - 1] = f"{preceding_text.rstrip()}, "
+        if re.match(r" (?!means\b)\w", following_text):
+            spoken_segments[index] = f"{quotation},"
+    return "".join(spoken_segments)
 
 
 def _build_template_values(word: LessonWord) -> dict[str, str]:

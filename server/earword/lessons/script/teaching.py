@@ -5,7 +5,6 @@ from dataclasses import replace
 from earword.lessons.script import templates
 from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Exercise, Pause, ScriptLine, Slot
-from earword.lessons.script.mentions import quote_mentions
 from earword.lessons.script.pace import Pace
 from earword.lessons.script.wording import Variants
 from earword.speech.text import sanitize_speech_text
@@ -76,12 +75,7 @@ def build_usage_note(builder: LineBuilder) -> Exercise | None:
     note = builder.word.usage_note
     if not note:
         return None
-    lines = [
-        builder.build_narration(templates.USAGE_NOTE),
-        builder.build_line(
-            "narration", "narrator", quote_mentions(note), builder.closing_pause, note
-        ),
-    ]
+    lines = [builder.build_narration(templates.USAGE_NOTE), builder.build_usage_note_line(note)]
     return Exercise(Slot.USAGE_NOTE, lines)
 
 
