@@ -92,14 +92,8 @@ export class InMemoryServer {
     this.app
       .post("/sync/push", async (context) => {
         const { operations } = await context.req.json<Schemas["PushRequest"]>();
-        operations.forEach((operation) => context.var.learner.applyOperation(operation));
-        const noRows = { errorCode: null, word: null, lesson: null, settings: null };
         return context.json({
-          results: operations.map(({ operationId }) => ({
-            operationId,
-            status: "applied",
-            ...noRows,
-          })),
+          results: operations.map((operation) => context.var.learner.processOperation(operation)),
         } satisfies Schemas["PushResponse"]);
       })
       .get("/sync/pull", (context) => {

@@ -1,6 +1,7 @@
 import type {
   Account,
   LessonRecord,
+  OperationResult,
   PullResponse,
   ReviewEventRecord,
   SettingsRecord,
@@ -19,6 +20,7 @@ export class LearnerData {
   readonly lessons = new Map<string, LessonRecord>();
   readonly reviewEvents = new Map<string, ReviewEventRecord>();
   settings: SettingsRecord = SETTINGS.defaultValue;
+  maxWordCount = 50_000;
   private revision = 0;
 
   constructor(readonly user: User) {}
@@ -54,7 +56,32 @@ export class LearnerData {
     this.revision++;
   }
 
-  applyOperation(operation: SyncOperation): void {
+  processOperation(operation: SyncOperation): OperationResult {
+    const errorCode = this.findErrorCode(operation);
+    if (!errorCode) this.applyOperation(operation);
+    const word = errorCode && "wordId" in operation ? this.words.get(operation.wordId) : null;
+    return {
+      operationId: operation.operationId,
+      status: errorCode ? "rejected" : "applied",
+      errorCode,
+      word: word ?? null,
+      lesson: null,
+      settings: null,
+    };
+  }
+
+  private findErrorCode(operation: SyncOperation): OperationResult["errorCode"] {
+    if (operation.type === "addReviewEvent") {
+      return this.words.has(operation.event.wordId) ? null : "not_found";
+    }
+    if (operation.type !== "addWord" && operation.type !== "restoreWord") return null;
+    if (this.words.size < this.maxWordCount) return null;
+    if (this.words.get(operation.wordId)?.isDeleted === false) return null;
+    const liveWordCount = [...this.words.values()].filter((word) => !word.isDeleted).length;
+    return liveWordCount < this.maxWordCount ? null : "word_limit_reached";
+  }
+
+  private applyOperation(operation: SyncOperation): void {
     this.revision++;
     switch (operation.type) {
       case "addWord":

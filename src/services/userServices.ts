@@ -1,3 +1,5 @@
+import { formatCount } from "@/domain/formatting";
+
 import { AccountService } from "./accountService";
 import { BillingService } from "./billingService";
 import type { BackgroundService, ServiceContext } from "./context";
@@ -12,6 +14,7 @@ import { ReminderService } from "./reminderService";
 import { ReviewService } from "./reviewService";
 import { SettingsService } from "./settingsService";
 import { LiveUpdates } from "./sync/liveUpdates";
+import { RefusedWordService } from "./sync/refusedWords";
 import { Synchronizer } from "./sync/synchronizer";
 import { SyncScheduler } from "./sync/syncScheduler";
 import { WordFileService } from "./wordFileService";
@@ -25,6 +28,7 @@ export interface UserServices extends ServiceContext {
   lessons: LessonService;
   playback: PlaybackService;
   pronunciation: PronunciationService;
+  refusedWords: RefusedWordService;
   reminders: ReminderService;
   reviews: ReviewService;
   settings: SettingsService;
@@ -36,7 +40,11 @@ export interface UserServices extends ServiceContext {
 }
 
 export function createUserServices(context: ServiceContext): UserServices {
-  const synchronizer = new Synchronizer(context);
+  const synchronizer = new Synchronizer(context, (wordCount) =>
+    context.toasts.show(
+      `${formatCount(wordCount, "word")} not saved: your word list is full. See Home.`,
+    ),
+  );
   const syncScheduler = new SyncScheduler(context, synchronizer);
   const account = new AccountService(context);
   const billing = new BillingService(context, account);
@@ -60,6 +68,7 @@ export function createUserServices(context: ServiceContext): UserServices {
     lessons,
     playback,
     pronunciation,
+    refusedWords: new RefusedWordService(context),
     reminders,
     reviews,
     settings,

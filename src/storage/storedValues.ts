@@ -1,4 +1,4 @@
-import type { Account, SettingsRecord } from "@/api/types";
+import type { Account, SettingsRecord, WordRecord } from "@/api/types";
 
 import type { StoredValue } from "./valueRepository";
 
@@ -16,6 +16,15 @@ export const SETTINGS: StoredValue<SettingsRecord> = {
 
 /** The latest response of `GET /account`. */
 export const ACCOUNT: StoredValue<Account | null> = { key: "account", defaultValue: null };
+
+/**
+ * The words that the server refused with `word_limit_reached`, latest refusal first. They are
+ * copies, because a pull can replace a word's row with the server's older tombstone.
+ */
+export const REFUSED_WORDS: StoredValue<WordRecord[]> = {
+  key: "refusedWords",
+  defaultValue: [],
+};
 
 export const SYNC_CURSOR: StoredValue<{ epoch: string | null; revision: number }> = {
   key: "syncCursor",

@@ -34,12 +34,22 @@ export async function enqueueRepairedWords(
     const [record] = await getWordRecords(sql, [operation.wordId]);
     if (!record) continue;
     const note = record.note === operation.note ? null : record.note;
-    const events = (await getReviewEventsByWordId(sql, [record.id])).get(record.id) ?? [];
-    await enqueueOperations(sql, [
-      ...buildWordOperations({ ...record, note, gloss: null }, createId),
-      ...events.map((event) => buildAddEventOperation(createId(), event)),
-    ]);
+    await enqueueWordsWithHistory(sql, [{ ...record, note, gloss: null }], createId);
   }
+}
+
+/** Queues the addition of each record, followed by its edits and review events. */
+export async function enqueueWordsWithHistory(
+  sql: SqlExecutor,
+  records: WordRecord[],
+  createId: () => string,
+): Promise<void> {
+  const wordIds = records.map((record) => record.id);
+  const events = [...(await getReviewEventsByWordId(sql, wordIds)).values()].flat();
+  await enqueueOperations(sql, [
+    ...records.flatMap((record) => buildWordOperations(record, createId)),
+    ...events.map((event) => buildAddEventOperation(createId(), event)),
+  ]);
 }
 
 function buildWordOperations(record: WordRecord, createId: () => string): SyncOperation[] {

@@ -16,6 +16,7 @@ import { getValue, setValue } from "@/storage/valueRepository";
 
 import { logUnexpectedError } from "../backgroundTask";
 import type { ServiceContext } from "../context";
+import { markWordsRefused, pruneRefusedWords } from "./refusedWords";
 import { enqueueRepairedWords, enqueueReupload } from "./reupload";
 import { getRejectedRows, saveServerRows, type ServerRows } from "./serverRows";
 
@@ -25,6 +26,7 @@ const MAX_PUSH_BODY_LENGTH = 1_000_000;
 const REPLAY_BATCH_SIZE = 500;
 export const FLUSH_TIMEOUT_MS = 5000;
 const INVALID_OPERATION = "invalid_operation";
+const WORD_LIMIT_REACHED = "word_limit_reached";
 
 /** The sync protocol. `SyncScheduler` decides when it runs. */
 export class Synchronizer {
@@ -32,7 +34,10 @@ export class Synchronizer {
   readonly store = createStore<{ pullFraction: number | null }>(() => ({ pullFraction: null }));
   private readonly queue = new PQueue({ concurrency: 1 });
 
-  constructor(private readonly context: Pick<ServiceContext, "adapters" | "api" | "database">) {}
+  constructor(
+    private readonly context: Pick<ServiceContext, "adapters" | "api" | "database">,
+    private readonly onWordsRefused?: (wordCount: number) => void,
+  ) {}
 
   pushOutbox(): Promise<void> {
     return this.queue.add(() => this.push());
@@ -59,6 +64,7 @@ export class Synchronizer {
         await this.push();
         await this.pull();
         await this.replayStaleSchedules();
+        await pruneRefusedWords(this.context.database);
       } finally {
         this.store.setState({ pullFraction: null });
       }
@@ -66,24 +72,38 @@ export class Synchronizer {
   }
 
   private async push(): Promise<void> {
-    const { adapters, database } = this.context;
+    const { database } = this.context;
+    let refusedWordCount = 0;
     for (;;) {
       const operations = await database.read((sql) => getPendingOperations(sql, PUSH_BATCH_SIZE));
-      if (operations.length === 0) return;
-      const results = await this.sendOperations(operations);
-      const rejectedRows = getRejectedRows(results);
-      const invalidOperations = operations.filter(
-        (_, index) => results[index]?.errorCode === INVALID_OPERATION,
-      );
-      await database.write(getChangedScopes(rejectedRows), async (sql) => {
-        await deleteOperations(
-          sql,
-          operations.map((operation) => operation.operationId),
-        );
-        await enqueueRepairedWords(sql, invalidOperations, adapters.createId);
-        await saveServerRows(sql, rejectedRows);
-      });
+      if (operations.length === 0) break;
+      refusedWordCount += await this.saveResults(operations, await this.sendOperations(operations));
     }
+    if (refusedWordCount > 0) this.onWordsRefused?.(refusedWordCount);
+  }
+
+  /** Resolves to the count of words that were refused at the account's word limit. */
+  private saveResults(operations: SyncOperation[], results: OperationResult[]): Promise<number> {
+    const { adapters, database } = this.context;
+    const getRejectedOperations = (errorCode: string): SyncOperation[] =>
+      operations.filter((_, index) => results[index]?.errorCode === errorCode);
+    const refusedWordIds = getRejectedOperations(WORD_LIMIT_REACHED).flatMap((operation) =>
+      "wordId" in operation ? operation.wordId : [],
+    );
+    const rejectedRows = getRejectedRows(results);
+    const scopes = getChangedScopes(rejectedRows);
+    if (refusedWordIds.length > 0) scopes.push("words", "values");
+    return database.write(scopes, async (sql) => {
+      await deleteOperations(
+        sql,
+        operations.map((operation) => operation.operationId),
+      );
+      await enqueueRepairedWords(sql, getRejectedOperations(INVALID_OPERATION), adapters.createId);
+      // This copies the device's records, so it precedes their replacement by the server's.
+      const refusedWordCount = await markWordsRefused(sql, refusedWordIds);
+      await saveServerRows(sql, rejectedRows);
+      return refusedWordCount;
+    });
   }
 
   /** Halves a batch that is too large for the server, until an oversized operation is alone. */
