@@ -9,4 +9,6 @@ export interface DocumentExchange {
   pickFile(maxByteCount: number): Promise<PickedFile | null>;
   /** Opens the share sheet. The system does not report whether the learner shared the file. */
   shareCsv(fileName: string, text: string): Promise<void>;
+  /** Deletes the files that `shareCsv` left on the device. Absent where it leaves none. */
+  deleteSharedFiles?(): Promise<void>;
 }

@@ -18,4 +18,8 @@ export class FakeDocumentExchange implements DocumentExchange {
   async shareCsv(fileName: string, text: string) {
     this.sharedFiles.push({ fileName, text });
   }
+
+  async deleteSharedFiles() {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { DocumentExchange } from "../documentExchange";
+
+const EXPORT_DIRECTORY_NAME = "exports";
 
 export const documentExchange: DocumentExchange = {
   async pickFile(maxByteCount) {
@@ -22,9 +24,14 @@ export const documentExchange: DocumentExchange = {
 
   async shareCsv(fileName, text) {
     // The file stays in the cache: on Android the receiving app reads it after shareAsync resolves.
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: "text/csv", UTI: "public.comma-separated-values-text" });
+  },
+
+  async deleteSharedFiles() {
+    const directory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
+    if (directory.exists) directory.delete();
   },
 };

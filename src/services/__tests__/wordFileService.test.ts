@@ -56,3 +56,13 @@ test("an export above the import size limit is shared in parts that all import",
   expect(sharedFiles).toHaveLength(2);
   expect(sharedFiles.flatMap((file) => readTexts(file.text))).toHaveLength(texts.length);
 });
+
+test("signing out deletes the exported files from the device", async () => {
+  const { adapters, services, sessionManager } = await openSession();
+  await addWords(services, "candid");
+  await services.wordFiles.exportWords();
+
+  await sessionManager.signOut();
+
+  expect(adapters.documentExchange.sharedFiles).toEqual([]);
+});

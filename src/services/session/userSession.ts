@@ -68,6 +68,7 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
     },
     async eraseData() {
       await runOnEach(services.backgroundServices, (service) => service.eraseData?.());
+      await adapters.documentExchange.deleteSharedFiles?.().catch(logUnexpectedError);
       await Database.delete(adapters.sqlDriver, userId);
     },
   };

@@ -9,6 +9,13 @@ jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-file-system", () => ({
   Paths: { cache: "file:///cache" },
+  Directory: function createDirectory(...segments: string[]) {
+    const fileUris = [...mockFiles.keys()].filter((uri) => uri.startsWith(segments.join("/")));
+    return {
+      exists: fileUris.length > 0,
+      delete: () => fileUris.forEach((uri) => mockFiles.delete(uri)),
+    };
+  },
   File: function createFile(...segments: string[]) {
     const uri = segments.join("/");
     const readBytes = (length: number) => Buffer.from(mockFiles.get(uri)!).subarray(0, length);
@@ -57,4 +64,12 @@ test("the share sheet receives a file that holds the text", async () => {
   await documentExchange.shareCsv("words.csv", "candid");
 
   expect(mockFiles.get(jest.mocked(shareAsync).mock.lastCall![0])).toBe("candid");
+});
+
+test("deleteSharedFiles deletes a shared file", async () => {
+  await documentExchange.shareCsv("words.csv", "candid");
+
+  await documentExchange.deleteSharedFiles?.();
+
+  expect(mockFiles.size).toBe(0);
 });
