@@ -63,6 +63,8 @@ export class WordService {
       const [record] = await getWordRecords(sql, [wordId]);
       if (!record || newWordId === wordId) return wordId;
       const { source, note, editedDefinition, editedExamples } = record;
+      // The deletion comes first, so that an account at its word limit accepts the addition.
+      await this.setDeleted(sql, wordId, true);
       const result = await this.insertWords(sql, [{ text, source, note }]);
       if (result.rejectedWords[0]) {
         throw new Error(`text "${text}" is not a word: ${result.rejectedWords[0].violation}`);
@@ -71,7 +73,6 @@ export class WordService {
         await this.saveFields(sql, newWordId, { editedDefinition, editedExamples });
         await this.reviews.copyHistory(sql, record, newWordId);
       }
-      await this.setDeleted(sql, wordId, true);
       return newWordId;
     });
   }

@@ -129,3 +129,12 @@ test("a retry on an account that is still full lists the word again", async () =
 
   expect(await getRefusedTexts(services)).toEqual(["candid"]);
 });
+
+test("a spelling can be corrected on a full account", async () => {
+  const { services, savedWordId } = await openFullAccount();
+
+  await services.words.replaceSpelling(savedWordId, "bluntly");
+  await advanceTime(0);
+
+  expect((await getWord(services, "bluntly"))?.enrichStatus).toBe("ready");
+});
