@@ -1,11 +1,13 @@
 """Database plumbing. Statements on hot paths are module constants, since building one is slow."""
 
+import select
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import datetime
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
+import psycopg
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -20,12 +22,13 @@ from sqlalchemy import (
     any_,
     bindparam,
     create_engine,
+    event,
     make_url,
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.engine import Engine
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, sessionmaker
 
@@ -33,6 +36,8 @@ from earword.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
+# Keepalives close the socket of a database server that has become unreachable.
+KEEPALIVE_IDLE_SEC = 30
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = sessionmaker[Session]
@@ -92,18 +97,33 @@ def format_libpq_url(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
+def reject_closed_connection(connection: psycopg.Connection, *_pool_state: object) -> None:
+    """Make the pool replace a connection that PostgreSQL closed, such as in a restart.
+
+    The socket of an idle connection is readable only then, so no pool_pre_ping query is needed.
+    """
+    poller = select.poll()
+    poller.register(connection, select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("PostgreSQL closed the connection.")
+
+
 def create_database_engine(settings: DatabaseSettings) -> Engine:
-    return create_engine(
+    engine = create_engine(
         format_libpq_url(settings.database_url),
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
-        # Replaces connections that a PostgreSQL restart closed.
-        pool_pre_ping=True,
+        pool_use_lifo=True,
         # Keeps email addresses and learners' text out of logged errors.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SEC},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SEC,
+            "keepalives_idle": KEEPALIVE_IDLE_SEC,
+        },
     )
+    event.listen(engine, "checkout", reject_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: Engine) -> SessionFactory:

@@ -9,7 +9,7 @@ from uuid import UUID
 
 import psycopg
 
-from earword.database import CONNECT_TIMEOUT_SEC, format_libpq_url
+from earword.database import CONNECT_TIMEOUT_SEC, KEEPALIVE_IDLE_SEC, format_libpq_url
 
 logger = logging.getLogger(__name__)
 
@@ -48,7 +48,7 @@ class RevisionListener:
             self._connection_url,
             autocommit=True,
             connect_timeout=CONNECT_TIMEOUT_SEC,
-            keepalives_idle=30,
+            keepalives_idle=KEEPALIVE_IDLE_SEC,
         ) as connection:
             await connection.execute("LISTEN user_changed")
             # Notifications sent while disconnected are lost.
