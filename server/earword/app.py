@@ -68,6 +68,8 @@ def create_app(settings: ServerSettings, adapters: ApiAdapters) -> FastAPI:
     async def provide_state(_app: FastAPI) -> AsyncIterator[dict[str, AppState]]:
         redact_access_log()
         engine = create_database_engine(settings)
+        # Switching the isolation level of a shared pool costs as much as BEGIN and COMMIT do.
+        autocommit_engine = create_database_engine(settings, autocommit=True)
         revision_listener = RevisionListener(settings.database_url)
         listener_task = asyncio.create_task(revision_listener.listen())
         yield {
@@ -75,6 +77,7 @@ def create_app(settings: ServerSettings, adapters: ApiAdapters) -> FastAPI:
                 settings=settings,
                 adapters=adapters,
                 session_factory=create_session_factory(engine),
+                autocommit_engine=autocommit_engine,
                 rate_limiter=RateLimiter(),
                 revision_listener=revision_listener,
             )
@@ -82,5 +85,6 @@ def create_app(settings: ServerSettings, adapters: ApiAdapters) -> FastAPI:
         listener_task.cancel()
         await asyncio.wait([listener_task])
         engine.dispose()
+        autocommit_engine.dispose()
 
     return build_api(provide_state)

@@ -108,13 +108,16 @@ def reject_closed_connection(connection: psycopg.Connection, *_pool_state: objec
         raise DisconnectionError("PostgreSQL closed the connection.")
 
 
-def create_database_engine(settings: DatabaseSettings) -> Engine:
+def create_database_engine(settings: DatabaseSettings, *, autocommit: bool = False) -> Engine:
     engine = create_engine(
         format_libpq_url(settings.database_url),
+        # The sync protocol needs each statement to see the latest commits.
+        isolation_level="AUTOCOMMIT" if autocommit else "READ COMMITTED",
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
         pool_use_lifo=True,
+        skip_autocommit_rollback=True,
         # Keeps email addresses and learners' text out of logged errors.
         hide_parameters=True,
         connect_args={

@@ -10,6 +10,7 @@ from typing import Annotated
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from sqlalchemy import Engine
 
 from earword.adapters import ApiAdapters
 from earword.database import SessionFactory
@@ -23,6 +24,7 @@ class AppState:
     settings: ServerSettings
     adapters: ApiAdapters
     session_factory: SessionFactory
+    autocommit_engine: Engine
     rate_limiter: RateLimiter
     revision_listener: RevisionListener
 

@@ -22,7 +22,7 @@ class EnvironmentSettings(BaseSettings):
 
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(default="postgresql:///earword", validation_alias="DATABASE_URL")
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 5
     redis_url: str | None = None
 
 

@@ -6,7 +6,7 @@ from functools import lru_cache
 from uuid import UUID, uuid4
 
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Connection, bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import AuthSessionRow, DeletedUserRow
@@ -46,21 +46,23 @@ def decode_session_token(token: str, secret_key: SecretStr) -> SessionClaims:
     return SessionClaims(user_id=UUID(claims["sub"]), session_id=UUID(claims["sid"]))
 
 
-def verify_auth_session(session: Session, claims: SessionClaims) -> datetime:
+def verify_auth_session(connection: Connection, claims: SessionClaims) -> datetime:
     """Return the expiry of an active session, and raise for any other."""
     parameters = {"user_id": claims.user_id, "session_id": claims.session_id}
-    expires_at: datetime | None = session.connection().scalar(SELECT_EXPIRY, parameters)
+    expires_at: datetime | None = connection.scalar(SELECT_EXPIRY, parameters)
     if expires_at is None or expires_at <= datetime.now(UTC):
-        if session.get(DeletedUserRow, claims.user_id):
+        if connection.scalar(select(DeletedUserRow.id).filter_by(id=claims.user_id)):
             raise AccountDeletedError("The account was deleted.")
         raise UnauthorizedError("The session has expired or was revoked.")
     return expires_at
 
 
-def extend_auth_session(session: Session, claims: SessionClaims, expires_at: datetime) -> None:
+def extend_auth_session(
+    connection: Connection, claims: SessionClaims, expires_at: datetime
+) -> None:
     extended_expires_at = datetime.now(UTC) + SESSION_LIFETIME
     if extended_expires_at - expires_at > SESSION_EXTENSION_INTERVAL:
-        session.execute(
+        connection.execute(
             update(AuthSessionRow)
             .filter_by(user_id=claims.user_id, id=claims.session_id)
             .values(expires_at=extended_expires_at)

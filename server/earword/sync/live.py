@@ -52,8 +52,8 @@ async def authenticate_socket(websocket: WebSocket, state: AppState) -> Caller:
 
 def verify_session_is_active(caller: Caller) -> None:
     """Unlike caller.authenticate(), this does not count as a request."""
-    with caller.state.session_factory.begin() as session:
-        verify_auth_session(session, caller.claims)
+    with caller.state.autocommit_engine.connect() as connection:
+        verify_auth_session(connection, caller.claims)
 
 
 async def relay_changes(websocket: WebSocket, caller: Caller) -> None:

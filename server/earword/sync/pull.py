@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
+    Connection,
     ScalarSelect,
     bindparam,
     exists,
@@ -13,6 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Session
 
 from earword.accounts.models import UserRow
+from earword.database import SessionFactory
 from earword.errors import AccountDeletedError
 from earword.lessons.deadline import IS_OVERDUE, fail_overdue_lessons
 from earword.lessons.models import LessonRow
@@ -67,18 +69,22 @@ SELECT_WORDS_AND_EVENTS = select(
 SELECT_LESSONS = select(LessonRow).where(is_in_page(LessonRow)).order_by(LessonRow.revision)
 
 
-def load_page_json(session: Session, user_id: UUID, since_revision: int) -> str:
+def load_page_json(
+    connection: Connection, session_factory: SessionFactory, user_id: UUID, since_revision: int
+) -> str:
     """Return, as PullResponse JSON, the next page of rows written after since_revision.
 
     It needs no snapshot: a row written meanwhile moves above end_revision, into a later pull.
+    `session_factory` is used only to fail an overdue lesson, which needs a transaction.
     """
     parameters = {"user_id": user_id, "since_revision": since_revision}
-    header = session.connection().execute(SELECT_PAGE_HEADER, parameters).one_or_none()
+    header = connection.execute(SELECT_PAGE_HEADER, parameters).one_or_none()
+    if header and header.has_overdue_lesson:
+        with session_factory.begin() as session:
+            fail_overdue_lessons(session, user_id)
+        header = connection.execute(SELECT_PAGE_HEADER, parameters).one_or_none()
     if header is None:
         raise AccountDeletedError("The account was deleted.")
-    if header.has_overdue_lesson:
-        fail_overdue_lessons(session, user_id)
-        header = session.connection().execute(SELECT_PAGE_HEADER, parameters).one()
     page = PullResponse(
         epoch=str(header.epoch),
         words=[],
@@ -93,10 +99,9 @@ def load_page_json(session: Session, user_id: UUID, since_revision: int) -> str:
         return page.model_dump_json()
     parameters["end_revision"] = header.end_revision
     if header.has_changed_lesson:
-        page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
-    words_json, events_json = (
-        session.connection().execute(SELECT_WORDS_AND_EVENTS, parameters).one()
-    )
+        with Session(connection) as session:
+            page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))
+    words_json, events_json = connection.execute(SELECT_WORDS_AND_EVENTS, parameters).one()
     other_members = page.model_dump_json(exclude={"words", "review_events"})[1:-1]
     return f'{{"words":{words_json},"reviewEvents":{events_json},{other_members}}}'
 

@@ -35,6 +35,8 @@ def pull_changes(
     caller: CurrentCaller,
 ) -> Response:
     """Return the next page of rows written after sinceRevision."""
-    with caller.begin() as session:
-        page_json = load_page_json(session, caller.user_id, since_revision)
+    with caller.connect() as connection:
+        page_json = load_page_json(
+            connection, caller.state.session_factory, caller.user_id, since_revision
+        )
     return Response(page_json, media_type="application/json")

@@ -2,6 +2,7 @@ from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 
 import jwt
+import pytest
 from pydantic import SecretStr
 from sqlalchemy import select
 
@@ -51,11 +52,12 @@ def test_expired_session_returns_401(learner, session_factory):
     assert learner.get("/account").json()["code"] == "unauthorized"
 
 
-def test_request_extends_the_session(learner, session_factory):
+@pytest.mark.parametrize("url", ["/account", "/sync/pull?sinceRevision=0"])
+def test_request_extends_the_session(learner, session_factory, url):
     now = datetime.now(UTC)
     update_rows(session_factory, AuthSessionRow, expires_at=now + timedelta(hours=1))
 
-    learner.get_account()
+    learner.get(url)
 
     with session_factory() as session:
         assert session.scalar(select(AuthSessionRow.expires_at)) > now + timedelta(days=89)
