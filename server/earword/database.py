@@ -4,6 +4,7 @@ import select
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from datetime import datetime
+from functools import cache
 from typing import Any, ClassVar, TypeVar
 from uuid import UUID
 
@@ -17,6 +18,7 @@ from sqlalchemy import (
     Dialect,
     MetaData,
     Text,
+    TextClause,
     TypeDecorator,
     Uuid,
     any_,
@@ -79,16 +81,20 @@ def is_in_ids(column: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
     return column == any_(bindparam("ids", type_=ARRAY(Uuid)))
 
 
+@cache
+def build_json_insert(table_name: str) -> TextClause:
+    return text(
+        f"INSERT INTO {table_name} SELECT * FROM json_populate_recordset(NULL::{table_name}, :rows)"
+        " ON CONFLICT DO NOTHING"
+    )
+
+
 def insert_missing_rows(
     session: Session, table: type[Base], rows: Sequence[Mapping[str, object]]
 ) -> None:
     """Insert complete rows as one JSON parameter, skipping those whose key exists."""
     if rows:
-        name = table.__tablename__
-        statement = text(
-            f"INSERT INTO {name} SELECT * FROM json_populate_recordset(NULL::{name}, :rows)"
-            " ON CONFLICT DO NOTHING"
-        )
+        statement = build_json_insert(table.__tablename__)
         session.connection().execute(statement, {"rows": to_json(rows).decode()})
 
 
