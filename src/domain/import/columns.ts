@@ -1,12 +1,6 @@
 import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
 import { getLabelRole, isWordRole, type LabelRole, mentionsEnglish } from "./labels";
-import {
-  getForeignRatio,
-  getKnownRatio,
-  lacksEnglishWords,
-  MIN_FOREIGN_RATIO,
-  MIN_KNOWN_RATIO,
-} from "./language";
+import { getForeignRatio, getKnownRatio, lacksEnglishWords, MIN_KNOWN_RATIO } from "./language";
 import { getMatchRatio, MAX_COLUMN_COUNT, SAMPLE_SIZE } from "./sampling";
 import type { Table, TableRow } from "./types";
 
@@ -14,6 +8,7 @@ import type { Table, TableRow } from "./types";
 const EARLIER_COLUMN_RATIO = 0.7;
 /** A column of phrases is more likely to hold definitions than a column of single words. */
 const PHRASE_PENALTY = 0.3;
+const ENGLISH_WORD_LABEL = /(?:word|term|vocab|vocabulary|phrase|expression|idiom|verb)s?\b/i;
 
 type TableContent = Pick<Table, "header" | "rows">;
 
@@ -52,26 +47,31 @@ function findWordColumnIndex(table: TableContent): number {
   const labelledIndex = [roles.indexOf("english"), roles.findIndex(isWordRole)].find(
     (index) => index >= 0 && getMatchRatio(sampleColumn(table, index), hasOnlyForeignScript) < 0.5,
   );
-  // Beside "English translation", the column named "Word" may be in the learner's own language.
-  const isOwnLanguage = (index: number): boolean =>
-    roles[index] === "word" &&
-    table.header.some(mentionsEnglish) &&
-    getForeignRatio(sampleColumn(table, index)) >= MIN_FOREIGN_RATIO;
-  if (labelledIndex !== undefined && !isOwnLanguage(labelledIndex)) return labelledIndex;
+  if (labelledIndex !== undefined && !mayBeOwnLanguage(table.header, labelledIndex)) {
+    return labelledIndex;
+  }
 
   const columns = getColumnIndexes(table).map((index) =>
     roles[index] === "metadata" ? [] : getDistinctWords(sampleColumn(table, index)),
   );
   const scores = columns.map(scoreWordColumn);
   const minScore = Math.max(0, ...scores) * EARLIER_COLUMN_RATIO;
-  const candidates = columns
-    .map((words, index) => ({ words, index }))
-    .filter(({ index }) => (scores[index] ?? 0) >= minScore);
-  const [firstCandidate] = candidates;
-  if (!firstCandidate) return 0;
-  if (!lacksEnglishWords(firstCandidate.words)) return firstCandidate.index;
-  return (candidates.find(({ words }) => getKnownRatio(words) >= MIN_KNOWN_RATIO) ?? firstCandidate)
-    .index;
+  const candidateIndexes = [...scores.keys()].filter((index) => (scores[index] ?? 0) >= minScore);
+  const getWords = (index: number): string[] => columns[index] ?? [];
+  const preferredIndex = labelledIndex ?? candidateIndexes[0] ?? 0;
+  if (!lacksEnglishWords(getWords(preferredIndex))) return preferredIndex;
+  const isEnglish = (index: number): boolean =>
+    getKnownRatio(getWords(index)) >= MIN_KNOWN_RATIO && !lacksEnglishWords(getWords(index));
+  return candidateIndexes.find(isEnglish) ?? preferredIndex;
+}
+
+/** A column named "Palabra", or "Word" beside "Translation", may be in the learner's language. */
+function mayBeOwnLanguage(header: string[], columnIndex: number): boolean {
+  const label = header[columnIndex] ?? "";
+  if (getLabelRole(label) !== "word") return false;
+  const isTranslationLabel = (text: string): boolean =>
+    mentionsEnglish(text) || /translation/i.test(text);
+  return !ENGLISH_WORD_LABEL.test(label) || header.some(isTranslationLabel);
 }
 
 function getDistinctWords(cells: string[]): string[] {

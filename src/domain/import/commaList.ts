@@ -2,7 +2,13 @@ import { buildTable } from "./columns";
 import { isGrammarLabel, isWord, splitEntry } from "./entryText";
 import { findHeaderIndex, getFilledCells, skipHeading } from "./headerRow";
 import { isCategory, isTitle } from "./labels";
-import { getForeignRatio, MIN_FOREIGN_RATIO } from "./language";
+import {
+  getForeignRatio,
+  getKnownRatio,
+  lacksEnglishWords,
+  MIN_FOREIGN_RATIO,
+  MIN_KNOWN_RATIO,
+} from "./language";
 import { getMatchRatio, SAMPLE_SIZE } from "./sampling";
 import type { TableRow, WordFile } from "./types";
 
@@ -12,7 +18,9 @@ const MIN_ITEMS_PER_LINE = 3;
 const MIN_MEAN_ITEMS_PER_LINE = 2.5;
 
 /** Returns null unless every cell is an entry, as in "resilient, candid, leverage". */
-export function readCommaList(rows: TableRow[]): WordFile | null {
+export function readCommaList(rows: TableRow[], delimiter: string): WordFile | null {
+  // A tab between two cells is a flashcard, even when the file has no other.
+  if (delimiter === "\t" && rows.every((row) => row.cells.length <= 2)) return null;
   const listRows = rows.filter((row) => !isHeadingRow(row));
   if (!isCommaList(listRows.slice(0, SAMPLE_SIZE))) return null;
   const itemRows = listRows.flatMap((row) =>
@@ -40,9 +48,13 @@ function isCommaList(rows: TableRow[]): boolean {
   const isTyped = rows.every((row) => row.cells.slice(1).every((cell) => /^(?: |$)/.test(cell)));
   const isSingleToken = (cell: string): boolean => !cell.includes(" ");
   if (rows.length === 1) return cells.length >= MIN_ITEMS_PER_LINE || cells.every(isSingleToken);
+  const firstCells = rows.flatMap((row) => getFilledCells(row).slice(0, 1));
+  const hasTranslations =
+    getKnownRatio(firstCells) >= MIN_KNOWN_RATIO && lacksEnglishWords(laterCells);
   return (
     isTyped &&
     getForeignRatio(laterCells) < MIN_FOREIGN_RATIO &&
+    !hasTranslations &&
     cells.length / rows.length >= MIN_MEAN_ITEMS_PER_LINE &&
     getMatchRatio(cells, isSingleToken) >= MIN_WORD_CELL_RATIO
   );

@@ -22,7 +22,6 @@ const FILE_EXTENSIONS: [RegExp, FileErrorCode][] = [
   [/\.(?:docx?|odt|pages|rtf)$/i, "document"],
 ];
 
-/** Callers check before they read the file, so that an oversized file is never loaded. */
 export function assertImportable(fileName: string, sizeBytes: number): void {
   rejectMatch(FILE_EXTENSIONS, fileName);
   if (sizeBytes > MAX_FILE_SIZE_BYTES) throw new WordFileError("too_large");

@@ -57,7 +57,13 @@ export function parseRows(lines: SourceLine[], delimiter: string): TableRow[] {
 
 /** Restores a last column that was split because its commas were not quoted. */
 export function joinOverflowCells(rows: TableRow[], delimiter: string): TableRow[] {
-  const hasTwoColumns = getMatchRatio(rows, (row) => row.cells.length <= 2) >= 0.3;
+  // The title rows above the first delimiter say nothing about the column count.
+  const firstDataIndex = Math.max(
+    0,
+    rows.findIndex((row) => row.cells.length > 1),
+  );
+  const hasTwoColumns =
+    getMatchRatio(rows.slice(firstDataIndex), (row) => row.cells.length <= 2) >= 0.3;
   const columnCount = rows[findHeaderIndex(rows)]?.cells.length ?? (hasTwoColumns ? 2 : 0);
   if (columnCount < 2 || delimiter === "\t") return rows;
   return rows.map(({ lineNumber, cells }) => {

@@ -1,5 +1,6 @@
 import { buildTable } from "./columns";
 import { getLabelRole, isCategory, isTitle, isWordLabel, isWordRole } from "./labels";
+import { isKnownWord } from "./language";
 import { getMatchRatio, MAX_COLUMN_COUNT } from "./sampling";
 import type { SkippedRow, TableRow, WordFile } from "./types";
 
@@ -79,8 +80,12 @@ function countUnlabelledTitleRows(rows: TableRow[]): number {
 
 function differsFromData(row: TableRow, dataRows: TableRow[]): boolean {
   if (dataRows.length < MIN_ROW_COUNT_FOR_CASE_RULE) return false;
+  // A phone's keyboard capitalises the first line, so "Deadline, Plazo" is data.
+  const cells = getFilledCells(row);
+  if (cells.some(isKnownWord) && !cells.some(getLabelRole)) return false;
   const isCapitalized = (cell: string): boolean => /^\s*(?:\p{Lu}|$)/u.test(cell);
-  const startsInLowercase = ({ cells }: TableRow): boolean => /^\s*[\p{Ll}\d]/u.test(cells.join());
+  const startsInLowercase = (dataRow: TableRow): boolean =>
+    /^\s*[\p{Ll}\d]/u.test(dataRow.cells.join());
   return row.cells.every(isCapitalized) && getMatchRatio(dataRows, startsInLowercase) >= 0.9;
 }
 

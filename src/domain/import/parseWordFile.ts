@@ -20,15 +20,21 @@ const FRONT_MATTER =
 const EXCEL_DIRECTIVE = /^"?sep=([,;\t|])/;
 /** Quizlet's custom export puts all cards on one line: "term,definition;term,definition". */
 const SINGLE_LINE_CARDS = /^(?![[{"])(?:[^;,\t\n\r]{1,80}(?:[,\t]| [-–] )[^;\n\r]+;){2}.*$/;
+/** Two cards without a final semicolon. Typed text would have a space after the semicolon. */
+const TWO_CARDS =
+  /^(?![[{"])[^;,\t\n\r]{1,80}([,\t]| [-–] )[^;\n\r]+;(?! )[^;,\t\n\r]{1,80}\1[^;\n\r]+$/;
 
 /** Throws a WordFileError when the file cannot be read or has no content. */
 export function parseWordFile(fileName: string, bytes: Uint8Array): WordFile {
   assertImportable(fileName, bytes.length);
   const text = decodeFile(bytes);
   if (text.trim() === "") throw new WordFileError("no_words");
+  const hasSingleLineCards = [SINGLE_LINE_CARDS, TWO_CARDS].some((cards) =>
+    cards.test(text.trim()),
+  );
   const lines = text
     .replace(FRONT_MATTER, (frontMatter) => frontMatter.replace(/.+/g, ""))
-    .split(SINGLE_LINE_CARDS.test(text.trim()) ? ";" : LINE_BREAK)
+    .split(hasSingleLineCards ? ";" : LINE_BREAK)
     .map((line, index) => ({ lineNumber: index + 1, text: line }));
   const { tables, skippedRows } = readLines(lines);
   return { tables: tables.map(stackSideBySideLists), skippedRows };
@@ -67,7 +73,7 @@ function readText(lines: SourceLine[]): WordFile {
   const rows = parseRows(lines.slice(declaredDelimiter ? 1 : 0), delimiter);
   return (
     readTranslateExport(rows) ??
-    readCommaList(rows) ??
+    readCommaList(rows, delimiter) ??
     readRowsWithHeader(joinOverflowCells(rows, delimiter))
   );
 }

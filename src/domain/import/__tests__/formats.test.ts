@@ -236,6 +236,62 @@ describe("only the English words are offered", () => {
   });
 });
 
+describe("a very short file gives its English column", () => {
+  test.each([
+    ["known words with a foreign ending", "panen,harvest\nadil,fair", ["harvest", "fair"]],
+    [
+      "a foreign phrase with an English token",
+      "quedarse sin,run out\nposponer,put off",
+      ["run out", "put off"],
+    ],
+    [
+      "a shared spelling beside foreign ones",
+      "but,goal\ntâche,task\nfoule,crowd",
+      ["goal", "task", "crowd"],
+    ],
+    ["Indonesian spellings", "menghabiskan,to spend\nmalas,lazy", ["to spend", "lazy"]],
+    [
+      "rare words before their synonyms",
+      "alacrity,speed\ncalumny,lie\nperfidy,betrayal",
+      ["alacrity", "calumny", "perfidy"],
+    ],
+    [
+      "a word label in the learner's language",
+      "Palavra,Tradução\nprazo,deadline\nmeta,goal",
+      ["deadline", "goal"],
+    ],
+    [
+      "a Word column before a Translation column",
+      "Word,Translation\nprazo,deadline\nmeta,goal",
+      ["deadline", "goal"],
+    ],
+    [
+      "a Word column of loanwords",
+      "Word,Meaning\nimbroglio,mess\nersatz,fake",
+      ["imbroglio", "ersatz"],
+    ],
+    [
+      "two translations after commas",
+      "reliable, fiable, confiable\ntough, duro, fuerte",
+      ["reliable", "tough"],
+    ],
+    [
+      "a capitalised first row",
+      "Deadline,Plazo\nwage,sueldo\ndebt,deuda\nstaff,personal",
+      ["deadline", "wage", "debt", "staff"],
+    ],
+    [
+      "a title above three columns",
+      "Unit 3\nsalario,wage,It is low.\nduro,tough,It was tough.",
+      ["wage", "tough"],
+    ],
+    ["one flashcard", "umbral\tthreshold", ["threshold"]],
+    ["two Quizlet cards on one line", "achieve,lograr;deadline,plazo", ["achieve", "deadline"]],
+  ])("%s", (_name, text, expectedTexts) => {
+    expect(readTexts(text)).toEqual(expectedTexts);
+  });
+});
+
 describe("a word that resembles a label or a title is kept", () => {
   test.each([
     ["term,a fixed period of time\ncandid,honest", ["term", "candid"]],
