@@ -20,7 +20,7 @@ export function buildWordForm(word: Word): WordForm {
 
 /**
  * Returns only the fields that the learner changed, so that edits from other devices survive.
- * A value that is empty or equal to the dictionary's clears the edit.
+ * A value equal to the dictionary's clears the edit, and so does an empty definition or note.
  */
 export function getChangedFields(word: Word, form: WordForm): WordFields {
   const initialForm = buildWordForm(word);
