@@ -9,6 +9,8 @@ from earword.database import CONNECT_TIMEOUT_SEC, format_libpq_url
 from earword.settings import DatabaseSettings
 
 TASK_QUEUE_NAME = "earword"
+# Longer than the one second for which a worker's BRPOP blocks.
+REDIS_SOCKET_TIMEOUT_SEC = 3
 
 
 def create_celery_app(settings: DatabaseSettings) -> Celery:
@@ -23,7 +25,10 @@ def create_celery_app(settings: DatabaseSettings) -> Celery:
     if settings.redis_url:
         celery_app.conf.update(
             broker_url=settings.redis_url,
-            broker_transport_options={"socket_connect_timeout": CONNECT_TIMEOUT_SEC},
+            broker_transport_options={
+                "socket_connect_timeout": CONNECT_TIMEOUT_SEC,
+                "socket_timeout": REDIS_SOCKET_TIMEOUT_SEC,
+            },
             # A busy worker must not reserve a lesson that an idle worker could start.
             worker_disable_prefetch=True,
         )
