@@ -40,6 +40,7 @@ CONNECT_TIMEOUT_SEC = 5
 POOL_TIMEOUT_SEC = 10
 # Keepalives close the socket of a database server that has become unreachable.
 KEEPALIVE_IDLE_SEC = 30
+IDLE_TRANSACTION_TIMEOUT_MS = 30_000
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 SessionFactory = sessionmaker[Session]
@@ -103,6 +104,12 @@ def format_libpq_url(database_url: str) -> str:
     return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
 
 
+def set_idle_transaction_timeout(connection: psycopg.Connection, *_pool_state: object) -> None:
+    """Release the locks of a stalled or unreachable process, which would block others for hours."""
+    connection.execute(f"SET idle_in_transaction_session_timeout = {IDLE_TRANSACTION_TIMEOUT_MS}")
+    connection.commit()
+
+
 def reject_closed_connection(connection: psycopg.Connection, *_pool_state: object) -> None:
     """Make the pool replace a connection that PostgreSQL closed, such as in a restart.
 
@@ -131,6 +138,7 @@ def create_database_engine(settings: DatabaseSettings, *, autocommit: bool = Fal
             "keepalives_idle": KEEPALIVE_IDLE_SEC,
         },
     )
+    event.listen(engine, "connect", set_idle_transaction_timeout)
     event.listen(engine, "checkout", reject_closed_connection)
     return engine
 

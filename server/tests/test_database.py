@@ -3,6 +3,8 @@ from pathlib import Path
 from alembic import command
 from alembic.config import Config
 
+from earword import database
+from earword.accounts.users import lock_user
 from tests.outages import interrupt_database
 
 
@@ -37,3 +39,15 @@ def test_websocket_signals_a_change_made_before_the_listener_reconnects(learner,
         learner.add_word("candid")
 
         assert websocket.receive_json() == {"type": "pull"}
+
+
+def test_stalled_process_loses_the_lock_of_an_account(learner, settings, monkeypatch):
+    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT_MS", 200)
+    engine = database.create_database_engine(settings)
+    stalled_session = database.create_session_factory(engine)()
+    lock_user(stalled_session, learner.id)
+
+    (result,) = learner.push(learner.build_add_word("candid"))
+
+    stalled_session.invalidate()
+    assert result["status"] == "applied"

@@ -34,5 +34,7 @@ def delete_due_audio(session_factory: SessionFactory, audio_storage: AudioStorag
             for deletion in deletions:
                 audio_storage.delete_file(deletion.audio_key)
                 session.delete(deletion)
+                # A batch of slow deletions would otherwise exceed the idle transaction timeout.
+                session.flush()
         if len(deletions) < DELETION_BATCH_SIZE:
             return
