@@ -112,7 +112,7 @@ def delete_abandoned_scratch_directories() -> None:
     cutoff = time.time() - ABANDONED_FILE_RETENTION.total_seconds()
     for pattern in SCRATCH_DIRECTORY_PATTERNS:
         for directory in Path(gettempdir()).glob(pattern):
-            # A running job can remove its directory at any moment.
-            with suppress(FileNotFoundError):
+            # A running job can remove its directory at any moment, and another user can own one.
+            with suppress(FileNotFoundError, PermissionError):
                 if directory.stat().st_mtime < cutoff:
                     shutil.rmtree(directory)

@@ -1,6 +1,7 @@
 """No failure may leave a stuck lesson, a double charge or an orphaned file."""
 
 import os
+import shutil
 import tempfile
 from dataclasses import replace
 from datetime import UTC, datetime
@@ -260,3 +261,18 @@ def test_only_old_scratch_directories_are_deleted(tmp_path, monkeypatch):
     delete_abandoned_scratch_directories()
 
     assert {path.name for path in tmp_path.iterdir()} == {"earword-lesson-new", "unrelated-old"}
+
+
+def test_scratch_directory_of_another_user_is_skipped(tmp_path, monkeypatch):
+    def deny_removal(directory):
+        raise PermissionError(directory)
+
+    monkeypatch.setattr(tempfile, "tempdir", str(tmp_path))
+    monkeypatch.setattr(shutil, "rmtree", deny_removal)
+    directory = tmp_path / "earword-speech-old"
+    directory.mkdir()
+    os.utime(directory, (0, 0))
+
+    delete_abandoned_scratch_directories()
+
+    assert directory.exists()
