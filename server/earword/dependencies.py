@@ -5,10 +5,11 @@ thread; a session yielded by a dependency can deadlock the thread pool against t
 under load. Dependencies are async only to avoid a thread switch.
 """
 
+from collections.abc import AsyncIterator
 from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, params
 from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine
 
@@ -35,3 +36,13 @@ async def get_app_state(connection: HTTPConnection) -> AppState:
 
 
 State = Annotated[AppState, Depends(get_app_state)]
+
+
+def limit_concurrency(request_count: int) -> params.Depends:
+    """Queue a slow route's requests beyond `request_count`, so they cannot fill the thread pool."""
+
+    async def hold_slot() -> AsyncIterator[None]:
+        yield
+
+    dependency: params.Depends = Depends(hold_slot, max_concurrency=request_count, scope="function")
+    return dependency

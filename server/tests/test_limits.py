@@ -1,10 +1,14 @@
+import time
+from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
 
 from earword.body_size_limit import MAX_BODY_SIZE_BYTES
 from earword.errors import RateLimitedError
+from earword.lessons import routes as lesson_routes
 from earword.rate_limiter import WINDOW_SEC, RateLimiter
+from earword.words.routes import MAX_CONCURRENT_PRONUNCIATION_COUNT
 from tests.factories import build_sign_in_request
 
 OVERSIZED_BODY = b" " * (MAX_BODY_SIZE_BYTES + 1)
@@ -43,6 +47,35 @@ def test_sign_in_rate_is_limited(settings, client):
     responses = [client.post("/auth/signin", json=build_sign_in_request("ana")) for _ in range(2)]
 
     assert [response.status_code for response in responses] == [200, 429]
+
+
+def test_estimate_rate_is_limited(learner, monkeypatch):
+    monkeypatch.setattr(lesson_routes, "ESTIMATES_PER_MINUTE", 1)
+    body = {"wordIds": learner.add_ready_words(), "targetMinutes": 5}
+
+    responses = [learner.post("/lessons/estimate", json=body) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [200, 429]
+
+
+def test_concurrent_pronunciations_are_limited(learner, adapters, monkeypatch):
+    synthesize = adapters.speech_synthesizer.synthesize
+    active_calls, active_counts = [], []
+
+    def synthesize_slowly(utterances):
+        active_calls.append(utterances)
+        active_counts.append(len(active_calls))
+        time.sleep(0.2)
+        active_calls.pop()
+        return synthesize(utterances)
+
+    monkeypatch.setattr(adapters.speech_synthesizer, "synthesize", synthesize_slowly)
+    url = f"/words/{learner.add_word('candid')}/pronunciation"
+
+    with ThreadPoolExecutor(6) as executor:
+        list(executor.map(learner.get, [url] * 6))
+
+    assert max(active_counts) <= MAX_CONCURRENT_PRONUNCIATION_COUNT
 
 
 def test_rate_limit_resets_with_the_window():

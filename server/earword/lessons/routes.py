@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.users import lock_user
 from earword.audio_storage.deletions import delete_due_audio
-from earword.dependencies import AppState, State
+from earword.dependencies import AppState, State, limit_concurrency
 from earword.errors import NotFoundError, describe_errors
 from earword.lessons import service
 from earword.lessons.errors import LessonLimitReachedError, TooFewWordsError, WordsNotReadyError
@@ -15,6 +15,10 @@ from earword.lessons.schemas import CreateLessonRequest, LessonDetail, LessonEst
 from earword.lessons.script import estimate
 from earword.lessons.snapshots import load_required_snapshots
 from earword.responses import build_json_response
+
+# An estimate uses the CPU time of about 25 other requests, and holds the GIL.
+ESTIMATES_PER_MINUTE = 60
+MAX_CONCURRENT_ESTIMATE_COUNT = 1
 
 router = APIRouter(
     prefix="/lessons", tags=["lessons"], responses=describe_errors(*AUTHENTICATION_ERRORS)
@@ -49,9 +53,14 @@ def create_lesson(
     return detail
 
 
-@router.post("/estimate", responses=describe_errors(WordsNotReadyError))
+@router.post(
+    "/estimate",
+    dependencies=[limit_concurrency(MAX_CONCURRENT_ESTIMATE_COUNT)],
+    responses=describe_errors(WordsNotReadyError),
+)
 def estimate_lesson(body: LessonEstimateRequest, caller: CurrentCaller) -> estimate.LessonEstimate:
     with caller.begin() as session:
+        caller.count_request("estimates", ESTIMATES_PER_MINUTE)
         words = load_required_snapshots(session, caller.user_id, body.word_ids, progress=[])
     return estimate.estimate_lesson(words, body.target_minutes)
 

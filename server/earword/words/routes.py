@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query, Response
 from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.users import lock_user
 from earword.audio_storage.storage import AUDIO_MEDIA_TYPE
-from earword.dependencies import State
+from earword.dependencies import State, limit_concurrency
 from earword.errors import NotFoundError, describe_errors
 from earword.responses import build_json_response
 from earword.speech import render_pronunciation
@@ -15,6 +15,8 @@ from earword.words.schemas import EnrichRequest, EnrichResponse, SenseIndex, Wor
 from earword.words.service import enrich_word, load_words
 
 PRONUNCIATIONS_PER_MINUTE = 120
+# Each one runs a speech engine process.
+MAX_CONCURRENT_PRONUNCIATION_COUNT = 2
 
 router = APIRouter(
     prefix="/words", tags=["words"], responses=describe_errors(*AUTHENTICATION_ERRORS)
@@ -34,6 +36,7 @@ def enrich_words(body: EnrichRequest, caller: CurrentCaller, state: State) -> Re
 
 @router.get(
     "/{word_id}/pronunciation",
+    dependencies=[limit_concurrency(MAX_CONCURRENT_PRONUNCIATION_COUNT)],
     response_class=Response,
     responses={200: {"content": {AUDIO_MEDIA_TYPE: {}}}, **describe_errors(NotFoundError)},
 )
