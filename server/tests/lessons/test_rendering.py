@@ -134,6 +134,26 @@ def test_an_unsupported_target_is_rejected(tmp_path):
     assert "got 7" in result.output
 
 
+@pytest.mark.parametrize("file_name", ["lesson.m4a", "transcript.json"])
+def test_an_unwritable_output_is_reported_before_rendering(tmp_path, monkeypatch, file_name):
+    monkeypatch.delattr("earword.lessons.rendering.render_lesson")
+    (tmp_path / file_name).mkdir()
+
+    result = run_render_lesson(tmp_path, "thrive", "leverage", "candid")
+
+    assert result.exit_code == 1
+    assert file_name in result.stderr
+
+
+def test_an_unknown_voice_is_reported(tmp_path, monkeypatch):
+    monkeypatch.setenv("EARWORD_SECOND_VOICE", "flite:unknown")
+
+    result = run_render_lesson(tmp_path, "thrive", "leverage", "candid")
+
+    assert result.exit_code == 1
+    assert "flite:unknown" in result.stderr
+
+
 def test_progress_rises_and_stays_below_100_percent(tmp_path):
     percentages = []
 
