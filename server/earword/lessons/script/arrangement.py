@@ -6,7 +6,7 @@ from itertools import cycle
 
 from earword.lessons.script.lesson_plan import LessonPlan
 from earword.lessons.script.lines import Exercise, ScriptLine, Slot
-from earword.lessons.script.timing import GetSpeechSec, measure_lines
+from earword.lessons.script.timing import GetLineSec
 from earword.lessons.script.word_plan import WordPlan
 
 FIRST_RECALL_DELAY_SEC = 25
@@ -40,11 +40,11 @@ class Arranger:
         self,
         plan: LessonPlan,
         sec_by_exercise: Mapping[Exercise, float],
-        get_speech_sec: GetSpeechSec,
+        get_line_sec: GetLineSec,
     ) -> None:
         """`sec_by_exercise` holds the selected exercises and their durations."""
         self._plan = plan
-        self._get_speech_sec = get_speech_sec
+        self._get_line_sec = get_line_sec
         self._exercises = {
             word_plan: [exercise for exercise in word_plan.exercises if exercise in sec_by_exercise]
             for word_plan in plan.word_plans
@@ -207,4 +207,4 @@ class Arranger:
         ]
 
     def _measure_lines(self, lines: list[ScriptLine]) -> float:
-        return measure_lines(lines, self._get_speech_sec)
+        return sum(map(self._get_line_sec, lines))

@@ -20,7 +20,7 @@ class Pause(Enum):
     SPEAK_FREELY = auto()
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class ScriptLine:
     line_type: LineType
     text: str

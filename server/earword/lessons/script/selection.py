@@ -2,13 +2,14 @@
 
 from collections import Counter, defaultdict
 from collections.abc import Mapping
+from functools import cache, partial
 from uuid import UUID
 
 from earword.lessons.script.arrangement import Arranger
 from earword.lessons.script.lesson_plan import LessonPlan
 from earword.lessons.script.lines import Exercise, ScriptLine
 from earword.lessons.script.pace import MAX_SEC_PER_WORD
-from earword.lessons.script.timing import GetSpeechSec, measure_lines
+from earword.lessons.script.timing import GetSpeechSec, measure_line
 from earword.lessons.script.word_plan import WordPlan
 
 MAX_ENTRY_TEXT_USE_COUNT = 4
@@ -31,9 +32,10 @@ def build_script(plan: LessonPlan, get_speech_sec: GetSpeechSec) -> list[ScriptL
 class Selection:
     def __init__(self, plan: LessonPlan, get_speech_sec: GetSpeechSec) -> None:
         self._plan = plan
-        self._get_speech_sec = get_speech_sec
+        # Each added exercise measures the whole script again.
+        self._get_line_sec = cache(partial(measure_line, get_speech_sec=get_speech_sec))
         self._sec_by_exercise = {
-            exercise: measure_lines(exercise.lines, get_speech_sec)
+            exercise: self._measure_exercise(exercise)
             for word_plan in plan.word_plans
             for exercise in word_plan.required_exercises
         }
@@ -51,7 +53,7 @@ class Selection:
                 del queues[word_plan]
 
     def _add_exercise_if_allowed(self, word_plan: WordPlan, exercise: Exercise) -> None:
-        exercise_sec = measure_lines(exercise.lines, self._get_speech_sec)
+        exercise_sec = self._measure_exercise(exercise)
         word_sec = self._sec_by_word_id[word_plan.word.word_id]
         lesson_sec = sum(self._sec_by_word_id.values())
         if (
@@ -63,6 +65,9 @@ class Selection:
             self._sec_by_exercise[exercise] = exercise_sec
             self._arrange_lines()
 
+    def _measure_exercise(self, exercise: Exercise) -> float:
+        return sum(map(self._get_line_sec, exercise.lines))
+
     def _exceeds_repetition_limit(self, exercise: Exercise) -> bool:
         use_counts = Counter(line.entry_text for line in [*self.lines, *exercise.lines])
         return any(
@@ -72,12 +77,10 @@ class Selection:
 
     def _arrange_lines(self) -> None:
         """Rebuild the lines, because the transitions between exercises take time as well."""
-        self.lines = Arranger(
-            self._plan, self._sec_by_exercise, self._get_speech_sec
-        ).arrange_lines()
+        self.lines = Arranger(self._plan, self._sec_by_exercise, self._get_line_sec).arrange_lines()
         self._sec_by_word_id: dict[UUID | None, float] = defaultdict(float)
         for line in self.lines:
-            self._sec_by_word_id[line.word_id] += measure_lines([line], self._get_speech_sec)
+            self._sec_by_word_id[line.word_id] += self._get_line_sec(line)
 
 
 def _get_weight(word_plan: WordPlan) -> float:

@@ -10,6 +10,7 @@ from earword.speech.synthesizer import Speaker, Utterance
 from earword.speech.text import sanitize_speech_text
 
 GetSpeechSec = Callable[[Utterance], float]
+GetLineSec = Callable[[ScriptLine], float]
 
 CHIME_SEC = 0.8
 FIXED_PAUSE_SEC = {
@@ -49,12 +50,12 @@ def get_pause_sec(line: ScriptLine, speech_sec: float) -> float:
     return FIXED_PAUSE_SEC[line.pause]
 
 
+def measure_line(line: ScriptLine, get_speech_sec: GetSpeechSec) -> float:
+    """Return the playing time of `line`, with its pause and its chime."""
+    speech_sec = get_speech_sec(line.utterance)
+    chime_sec = CHIME_SEC if line.line_type == "chapter" else 0
+    return speech_sec + get_pause_sec(line, speech_sec) + chime_sec
+
+
 def measure_lines(lines: Sequence[ScriptLine], get_speech_sec: GetSpeechSec) -> float:
-    """Return the playing time of `lines`, with their pauses and chimes."""
-    duration_sec = 0.0
-    for line in lines:
-        speech_sec = get_speech_sec(line.utterance)
-        duration_sec += speech_sec + get_pause_sec(line, speech_sec)
-        if line.line_type == "chapter":
-            duration_sec += CHIME_SEC
-    return duration_sec
+    return sum(measure_line(line, get_speech_sec) for line in lines)
