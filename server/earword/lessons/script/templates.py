@@ -91,12 +91,13 @@ FIRST_EXAMPLE = (
     "Here's an example.",
     "You might hear this.",
 )
+# A recall question can come between two examples, so each variant must make sense by itself.
 NEXT_EXAMPLE = (
-    "Or this.",
+    "Another sentence.",
     "Another example.",
     "Here it is in a different situation.",
     "Someone might also say this.",
-    "And here's another.",
+    "Here's another example.",
 )
 COLLOCATIONS = (
     "It often appears like this. Repeat after each one.",
@@ -162,7 +163,11 @@ INITIAL_QUESTION = (
     "Can you remember one that starts with the letter {letter}?",
 )
 POSITION_QUESTION = ("What was number {number} today?", "Which one came {ordinal} in this lesson?")
-DEFINITION_INTRODUCTION = ("Now the other way around.", "Here's one to explain.", "Listen to this.")
+DEFINITION_INTRODUCTION = (
+    "Now think about the meaning.",
+    "Here's one to explain.",
+    "Listen to this.",
+)
 DEFINITION_QUESTION = (
     "What does {word} mean?",
     "How would you explain {word}?",
