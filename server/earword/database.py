@@ -1,4 +1,4 @@
-"""Database plumbing. Statements on hot paths are module constants, since building one is slow."""
+"""Engines and column types. Frequent statements are module constants: building one is slow."""
 
 import select
 from collections.abc import Iterator, Mapping, Sequence
