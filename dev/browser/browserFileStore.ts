@@ -40,11 +40,12 @@ class BrowserFileDirectory implements FileDirectory {
 
   async list(): Promise<StoredFile[]> {
     const responses = await (await caches.open(this.cacheName)).matchAll();
-    return responses.map(({ headers }) => JSON.parse(headers.get("X-Stored-File") ?? ""));
+    return responses.map(parseStoredFile);
   }
 
   async getSizeBytes(fileName: string): Promise<number | null> {
-    return (await this.read(fileName))?.size ?? null;
+    const response = await this.findResponse(fileName);
+    return response ? parseStoredFile(response).sizeBytes : null;
   }
 
   async computeSha256(fileName: string): Promise<string> {
@@ -62,8 +63,12 @@ class BrowserFileDirectory implements FileDirectory {
     await (await caches.open(this.cacheName)).put(`/${name}`, new Response(blob, { headers }));
   }
 
+  private findResponse(fileName: string): Promise<Response | undefined> {
+    return caches.match(`/${fileName}`, { cacheName: this.cacheName });
+  }
+
   private async read(fileName: string): Promise<Blob | undefined> {
-    return (await caches.match(`/${fileName}`, { cacheName: this.cacheName }))?.blob();
+    return (await this.findResponse(fileName))?.blob();
   }
 
   private async readExisting(fileName: string): Promise<Blob> {
@@ -71,6 +76,10 @@ class BrowserFileDirectory implements FileDirectory {
     if (!blob) throw new Error(`File ${fileName} does not exist in ${this.cacheName}`);
     return blob;
   }
+}
+
+function parseStoredFile({ headers }: Response): StoredFile {
+  return JSON.parse(headers.get("X-Stored-File") ?? "");
 }
 
 export const browserFileStore: FileStore = {

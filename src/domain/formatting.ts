@@ -17,8 +17,10 @@ export const WORD_VIOLATION_MESSAGES: Record<WordViolation, string> = {
   too_many_tokens: `More than ${MAX_WORD_TOKEN_COUNT} words in one phrase`,
 };
 
+const NUMBER_FORMAT = new Intl.NumberFormat("en-US");
+
 export function formatNumber(value: number): string {
-  return value.toLocaleString("en-US");
+  return NUMBER_FORMAT.format(value);
 }
 
 /** For nouns with a regular plural: "1 word", "3 words". */

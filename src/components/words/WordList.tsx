@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { FlashList, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 
 import { CardRow } from "@/components/ui/Card";
 import { LoadingState } from "@/components/ui/EmptyState";
@@ -31,6 +31,16 @@ export function WordList({ searchText, stage, onClearStage }: WordListProps): Re
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey]);
 
+  // A keystroke renders the list before its results arrive, which must not render the rows again.
+  const renderRow = useCallback<ListRenderItem<Word>>(
+    ({ item, index }) => (
+      <CardRow index={index} rowCount={words?.length ?? 0}>
+        <WordRow word={item} today={today} onDelete={deleteWord} />
+      </CardRow>
+    ),
+    [words, today, deleteWord],
+  );
+
   if (!words) return <LoadingState />;
   return (
     <FlashList
@@ -48,11 +58,7 @@ export function WordList({ searchText, stage, onClearStage }: WordListProps): Re
       ListEmptyComponent={
         <NoMatches searchText={searchText} stage={stage} onClearStage={onClearStage} />
       }
-      renderItem={({ item, index }) => (
-        <CardRow index={index} rowCount={words.length}>
-          <WordRow word={item} today={today} onDelete={deleteWord} />
-        </CardRow>
-      )}
+      renderItem={renderRow}
     />
   );
 }
