@@ -83,11 +83,13 @@ async function omitDeletedWordIds(
   sql: SqlExecutor,
   records: LessonRecord[],
 ): Promise<LessonRecord[]> {
-  const getSpokenWordIds = (record: LessonRecord): string[] =>
-    record.words.map((word) => word.wordId);
-  const savedWordIds = await getSavedWordIds(sql, records.flatMap(getSpokenWordIds));
+  // `words` has the deleted words, which Undo can restore; `wordIds` has the duplicates of a word.
+  const getAllWordIds = (record: LessonRecord): string[] => [
+    ...new Set([...record.words.map((word) => word.wordId), ...record.wordIds]),
+  ];
+  const savedWordIds = await getSavedWordIds(sql, records.flatMap(getAllWordIds));
   return records.map((record) => ({
     ...record,
-    wordIds: getSpokenWordIds(record).filter((wordId) => savedWordIds.has(wordId)),
+    wordIds: getAllWordIds(record).filter((wordId) => savedWordIds.has(wordId)),
   }));
 }

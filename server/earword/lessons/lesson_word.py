@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
 
@@ -36,3 +37,11 @@ class LessonWord(CamelModel):
     @property
     def is_known(self) -> bool:
         return self.stage != "new" and not self.is_lapsed
+
+
+def remove_duplicate_words(words: Sequence[LessonWord]) -> list[LessonWord]:
+    """Keep the first of the words that share a headword and a definition: "thrive", "thrives"."""
+    words_by_meaning: dict[tuple[str, str], LessonWord] = {}
+    for word in words:
+        words_by_meaning.setdefault((word.headword, word.definition), word)
+    return list(words_by_meaning.values())

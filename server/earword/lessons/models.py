@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from earword.accounts.models import OwnerId, Revision
 from earword.database import Base, PydanticJson
-from earword.lessons.lesson_word import LessonWord
+from earword.lessons.lesson_word import LessonWord, remove_duplicate_words
 from earword.lessons.schemas import GenerationStep, LessonStatus, LessonWordSummary
 from earword.lessons.transcript import LessonLine
 
@@ -54,7 +54,8 @@ class LessonRow(Base):
 
     @property
     def words(self) -> list[LessonWordSummary]:
-        return LessonWordSummary.from_rows(self.word_snapshots)
+        """The words that are taught; `word_ids` also has their duplicates."""
+        return LessonWordSummary.from_rows(remove_duplicate_words(self.word_snapshots))
 
     def end_generation(self, status: LessonStatus, error_code: str | None = None) -> None:
         self.status = status

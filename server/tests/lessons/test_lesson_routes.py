@@ -137,3 +137,31 @@ def test_estimate_says_when_words_cannot_fill_the_target(learner):
 
     assert estimate["expectedDurationSec"] <= 3 * 180
     assert estimate["additionalWordCount"] >= 2
+
+
+@pytest.fixture
+def lesson_with_two_forms(learner):
+    word_ids = learner.add_ready_words(["thrive", "candid", "thrives"])
+    return learner.post("/lessons", json=build_lesson_request(word_ids)).json()
+
+
+def test_two_forms_of_a_word_are_listed_as_one_spoken_word(lesson_with_two_forms):
+    assert [word["headword"] for word in lesson_with_two_forms["words"]] == ["thrive", "candid"]
+
+
+def test_two_forms_of_a_word_are_named_once_in_the_title(lesson_with_two_forms):
+    assert lesson_with_two_forms["title"] == "Thrive and candid"
+
+
+def test_two_forms_of_a_word_both_belong_to_the_lesson(learner, lesson_with_two_forms):
+    expected_ids = list(map(learner.get_word_id, ["thrive", "candid", "thrives"]))
+
+    assert lesson_with_two_forms["wordIds"] == expected_ids
+
+
+def test_estimate_counts_two_forms_of_a_word_once(learner):
+    word_ids = learner.add_ready_words(["thrive", "candid", "thrives"])
+
+    estimate = learner.post("/lessons/estimate", json={"wordIds": word_ids, "targetMinutes": 15})
+
+    assert estimate.json()["expectedDurationSec"] == 2 * 180

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from random import Random
 
-from earword.lessons.lesson_word import LessonWord
+from earword.lessons.lesson_word import LessonWord, remove_duplicate_words
 from earword.lessons.script import templates
 from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Pause, ScriptLine
@@ -33,6 +33,7 @@ class LessonPlan:
 
 
 def build_lesson_plan(words: Sequence[LessonWord], target_minutes: int, seed: int) -> LessonPlan:
+    words = remove_duplicate_words(words)
     random = Random(seed)
     pace = choose_pace(len(words), target_minutes)
     wording = Wording(random, [word.headword for word in words], is_concise=pace < Pace.RELAXED)
@@ -51,9 +52,10 @@ def build_lesson_plan(words: Sequence[LessonWord], target_minutes: int, seed: in
         text = wording.choose_text(variants, count=templates.NUMBER_NAMES[len(words) - 1])
         return ScriptLine(line_type, text, Utterance("narrator", text), pause)
 
-    opening_lines = [build_line(templates.WELCOME, "chapter")]
+    welcome = templates.WELCOME if len(words) > 1 else templates.SINGLE_WORD_WELCOME
+    opening_lines = [build_line(welcome, "chapter")]
     # Naming a known word here would answer the question that opens its chapter.
-    if pace is Pace.RELAXED and not any(word.is_known for word in words):
+    if pace is Pace.RELAXED and len(words) > 1 and not any(word.is_known for word in words):
         opening_lines.append(build_line(templates.PREVIEW))
         opening_lines += [builder.build_word_line(Pause.MEDIUM) for builder in builders]
     if pace is not Pace.SHORT:

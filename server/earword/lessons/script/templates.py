@@ -11,6 +11,7 @@ WELCOME = (
     "Hello, and welcome. We have {count} words today.",
     "Welcome. {count} words from your list today.",
 )
+SINGLE_WORD_WELCOME = ("Welcome to Earword. Today, just one word.",)
 METHOD = (
     "When I ask a question, try to answer out loud before you hear the answer.",
     "I'll explain each one, then ask you about it later. Answer out loud if you can.",
