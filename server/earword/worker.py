@@ -11,6 +11,7 @@ from earword.billing.purchases import StoreClients
 from earword.billing.revalidation import REVALIDATION_INTERVAL_SEC, revalidate_due_purchases
 from earword.broker import create_celery_app, delete_delivered_messages
 from earword.database import create_database_engine, create_session_factory
+from earword.lessons.deadline import GENERATION_DEADLINE
 from earword.lessons.generation import LessonGenerator, delete_abandoned_scratch_directories
 from earword.lessons.leases import requeue_expired_lessons
 from earword.lessons.queue import GENERATE_LESSON_TASK, CeleryLessonQueue
@@ -76,9 +77,10 @@ def create_worker_app(settings: DatabaseSettings, adapters: WorkerAdapters) -> C
     def revalidate_purchases() -> None:
         revalidate_due_purchases(session_factory, adapters.store_clients)
 
-    # With an expiry, the messages that pile up while no worker runs are discarded.
+    # With an expiry, the messages that pile up while no worker runs are discarded. Recovery waits
+    # in the same queue as lessons, so it must outlast any backlog that a lesson can survive.
     celery_app.add_periodic_task(
-        RECOVERY_INTERVAL_SEC, recover_lessons.s(), expires=6 * RECOVERY_INTERVAL_SEC
+        RECOVERY_INTERVAL_SEC, recover_lessons.s(), expires=GENERATION_DEADLINE.total_seconds()
     )
     celery_app.add_periodic_task(
         PRUNE_INTERVAL_SEC, prune_expired_data.s(), expires=PRUNE_INTERVAL_SEC

@@ -6,7 +6,7 @@ import os
 import subprocess
 import sys
 from dataclasses import replace
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from pathlib import Path
 from uuid import uuid4
 
@@ -82,6 +82,21 @@ def test_lesson_plays_after_its_first_worker_is_killed(
         assert container.duration / av.time_base == pytest.approx(lesson["durationSec"], abs=0.2)
     assert len(list(settings.audio_directory.iterdir())) == 1
     assert learner.get_remaining_lesson_count() == 2
+
+
+def test_recovery_task_runs_after_a_backlog_of_three_minutes(
+    learner, start_worker, session_factory, celery_app, settings
+):
+    lesson_id = learner.create_lesson()
+    update_rows(session_factory, LessonRow, attempt_id=uuid4(), lease_expires_at=datetime.now(UTC))
+    worker_app = create_worker_app(settings, create_worker_adapters(settings, store_clients={}))
+    expiry_sec = worker_app.conf.beat_schedule["recover_lessons()"]["options"]["expires"]
+    sent_at = datetime.now(UTC) - timedelta(minutes=3)
+
+    celery_app.send_task("recover_lessons", expires=sent_at + timedelta(seconds=expiry_sec))
+    start_worker()
+
+    wait_until(lambda: learner.get_lesson(lesson_id)["generationStep"] != "queued")
 
 
 def test_worker_and_publisher_resume_after_a_database_outage(
