@@ -6,7 +6,7 @@ import type { HttpTransport } from "@/platform/adapters";
 import { ApiError, NetworkError } from "./errors";
 import type { paths } from "./schema.generated";
 
-const REQUEST_TIMEOUT_MS = 30_000;
+export const REQUEST_TIMEOUT_MS = 30_000;
 
 // A proxy in front of the server can answer with a body that is not an ErrorResponse.
 const errorBodySchema = z.object({ code: z.string().nullable() }).catch({ code: null });
@@ -21,11 +21,12 @@ interface Credentials {
   signal: AbortSignal;
 }
 
+/** A request's `timeoutSignal` option replaces the timeout of REQUEST_TIMEOUT_MS. */
 export function createApiClient(http: HttpTransport, credentials?: Credentials): ApiClient {
   const client = createClient<paths>({
     baseUrl: http.apiUrl,
-    fetch(request) {
-      const timeoutSignal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    fetch(request: Request & { timeoutSignal?: AbortSignal }) {
+      const timeoutSignal = request.timeoutSignal ?? AbortSignal.timeout(REQUEST_TIMEOUT_MS);
       const signals = credentials ? [timeoutSignal, credentials.signal] : [timeoutSignal];
       return http.fetch(request, { signal: AbortSignal.any(signals) });
     },

@@ -1,7 +1,7 @@
 import PQueue from "p-queue";
 import { createStore } from "zustand/vanilla";
 
-import { readBody } from "@/api/client";
+import { readBody, REQUEST_TIMEOUT_MS } from "@/api/client";
 import { hasStatus } from "@/api/errors";
 import type { OperationResult, PullResponse, SyncOperation } from "@/api/types";
 import type { DataScope } from "@/storage/database";
@@ -25,6 +25,8 @@ const PUSH_BATCH_SIZE = 250;
 const MAX_PUSH_BODY_LENGTH = 1_000_000;
 const REPLAY_BATCH_SIZE = 500;
 export const FLUSH_TIMEOUT_MS = 5000;
+/** Enough for a full page, 1.3 MB compressed, at 45 kbit/s. */
+const MAX_PULL_TIMEOUT_MS = 240_000;
 const INVALID_OPERATION = "invalid_operation";
 const WORD_LIMIT_REACHED = "word_limit_reached";
 
@@ -33,6 +35,7 @@ export class Synchronizer {
   /** `pullFraction` is set only during a pull of several pages. */
   readonly store = createStore<{ pullFraction: number | null }>(() => ({ pullFraction: null }));
   private readonly queue = new PQueue({ concurrency: 1 });
+  private pullTimeoutMs = REQUEST_TIMEOUT_MS;
 
   constructor(
     private readonly context: Pick<ServiceContext, "adapters" | "api" | "database">,
@@ -63,6 +66,7 @@ export class Synchronizer {
       try {
         await this.push();
         await this.pull();
+        this.pullTimeoutMs = REQUEST_TIMEOUT_MS;
         await this.replayStaleSchedules();
         await pruneRefusedWords(this.context.database);
       } finally {
@@ -130,11 +134,10 @@ export class Synchronizer {
   }
 
   private async pull(): Promise<void> {
-    const { api, database } = this.context;
+    const { database } = this.context;
     for (;;) {
       const cursor = await database.read((sql) => getValue(sql, SYNC_CURSOR));
-      const query = { sinceRevision: cursor.revision };
-      const page = await readBody(api.GET("/sync/pull", { params: { query } }));
+      const page = await this.fetchPage(cursor.revision);
       if (cursor.epoch !== null && cursor.epoch !== page.epoch) {
         await this.restartInEpoch(page.epoch);
         continue;
@@ -142,6 +145,20 @@ export class Synchronizer {
       if (page.revision !== cursor.revision || cursor.epoch === null) await this.savePage(page);
       if (!page.hasMore) return;
       this.store.setState({ pullFraction: page.revision / page.latestRevision });
+    }
+  }
+
+  /** A timeout doubles `pullTimeoutMs`, so that a slow connection gets the page on a retry. */
+  private async fetchPage(sinceRevision: number): Promise<PullResponse> {
+    const params = { query: { sinceRevision } };
+    const timeoutSignal = AbortSignal.timeout(this.pullTimeoutMs);
+    try {
+      return await readBody(this.context.api.GET("/sync/pull", { params, timeoutSignal }));
+    } catch (error) {
+      if (timeoutSignal.aborted) {
+        this.pullTimeoutMs = Math.min(2 * this.pullTimeoutMs, MAX_PULL_TIMEOUT_MS);
+      }
+      throw error;
     }
   }
 

@@ -82,6 +82,53 @@ test.each([
   expect(server.getLearner("learner").words.get(validWordId!)?.note).toBe("valid");
 });
 
+describe("on a slow connection", () => {
+  beforeEach(() => {
+    // Node's implementation ignores the fake clock.
+    jest.spyOn(AbortSignal, "timeout").mockImplementation((timeoutMs) => {
+      const controller = new AbortController();
+      setTimeout(() => controller.abort(), timeoutMs);
+      return controller.signal;
+    });
+  });
+  afterEach(() => jest.mocked(AbortSignal.timeout).mockRestore());
+
+  /** Delays each pull by `delayMs`, after another device has added "blunt". */
+  async function openSlowSession(delayMs: number) {
+    const { adapters, server, services } = await openSession();
+    const { services: otherDevice } = await openSession(createFakeAdapters(server));
+    await addWords(otherDevice, "blunt");
+    const { fetch } = adapters.http;
+    adapters.http.fetch = async (request, options) => {
+      if (new URL(request.url).pathname !== "/sync/pull") return fetch(request, options);
+      await new Promise((resolve, reject) => {
+        setTimeout(resolve, delayMs);
+        options.signal?.addEventListener("abort", () => reject(new Error("Pull was aborted")));
+      });
+      return fetch(request, options);
+    };
+    return { services };
+  }
+
+  test("a page that takes 100 s arrives on a later attempt", async () => {
+    const { services } = await openSlowSession(100_000);
+
+    await advanceTime(10 * 60_000);
+
+    expect(await getWord(services, "blunt")).toBeDefined();
+  });
+
+  test("the timeout returns to its default after a complete pull", async () => {
+    const { services } = await openSlowSession(40_000);
+    const results = Promise.allSettled([1, 2, 3].map(() => services.synchronizer.synchronize()));
+
+    await advanceTime(5 * 60_000);
+
+    const statuses = (await results).map((result) => result.status);
+    expect(statuses).toEqual(["rejected", "fulfilled", "rejected"]);
+  });
+});
+
 describe("flushOutbox", () => {
   test("leaves nothing unsynced when the server is reachable", async () => {
     const { services } = await openSession();
