@@ -1,6 +1,6 @@
-import type { WordFields } from "@/api/types";
+import type { WordFields, WordRecord } from "@/api/types";
 
-import { getWordContent, type Word } from "./word";
+import { getWordContent, type Word, WORD_FIELD_LIMITS } from "./word";
 
 export interface WordForm {
   spelling: string;
@@ -37,6 +37,29 @@ export function getChangedFields(word: Word, form: WordForm): WordFields {
     fields.editedExamples = areListsEqual(examples, original.examples) ? null : examples;
   }
   if (note !== initialForm.note) fields.note = note || null;
+  return fields;
+}
+
+/**
+ * Returns the fields that add the note and edits of `source` to `target`, or null if one word
+ * cannot hold the text of both.
+ */
+export function mergeLearnerText(target: WordRecord, source: WordRecord): WordFields | null {
+  const fields: WordFields = {};
+  if (source.note && source.note !== target.note) {
+    fields.note = target.note ? `${target.note}\n${source.note}` : source.note;
+    if (fields.note.length > WORD_FIELD_LIMITS.noteLength) return null;
+  }
+  if (source.editedDefinition && source.editedDefinition !== target.editedDefinition) {
+    if (target.editedDefinition) return null;
+    fields.editedDefinition = source.editedDefinition;
+  }
+  const sourceExamples = source.editedExamples ?? [];
+  const targetExamples = target.editedExamples ?? [];
+  if (sourceExamples.length > 0 && !areListsEqual(sourceExamples, targetExamples)) {
+    if (targetExamples.length > 0) return null;
+    fields.editedExamples = sourceExamples;
+  }
   return fields;
 }
 

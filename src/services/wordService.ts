@@ -1,5 +1,6 @@
 import type { SyncOperation, WordFields, WordRecord } from "@/api/types";
 import { toLocalDate } from "@/domain/localDate";
+import { mergeLearnerText } from "@/domain/wordEdits";
 import {
   cleanWordText,
   createWordId,
@@ -56,12 +57,20 @@ export class WordService {
     return this.write((sql) => this.setDeleted(sql, wordId, false));
   }
 
-  /** Replaces a word with `text`, keeping its edits and progress. Resolves to the new word's id. */
+  /**
+   * Replaces a word with `text`, keeping its edits and progress. If `text` is already saved, that
+   * word keeps its own progress and gains the note and edits. Resolves to the new word's id.
+   */
   replaceSpelling(wordId: string, text: string): Promise<string> {
     const newWordId = this.getWordId(text);
     return this.write(async (sql) => {
       const [record] = await getWordRecords(sql, [wordId]);
       if (!record || newWordId === wordId) return wordId;
+      const [savedRecord] = await getWordRecords(sql, [newWordId]);
+      if (savedRecord && !savedRecord.isDeleted) {
+        await this.mergeWords(sql, savedRecord, record);
+        return newWordId;
+      }
       const { source, note, editedDefinition, editedExamples } = record;
       // The deletion comes first, so that an account at its word limit accepts the addition.
       await this.setDeleted(sql, wordId, true);
@@ -69,12 +78,22 @@ export class WordService {
       if (result.rejectedWords[0]) {
         throw new Error(`text "${text}" is not a word: ${result.rejectedWords[0].violation}`);
       }
-      if (result.addedWordIds.length > 0) {
-        await this.saveFields(sql, newWordId, { editedDefinition, editedExamples });
-        await this.reviews.copyHistory(sql, record, newWordId);
-      }
+      await this.saveFields(sql, newWordId, { editedDefinition, editedExamples });
+      await this.reviews.copyHistory(sql, record, newWordId);
       return newWordId;
     });
+  }
+
+  /** Leaves both words unchanged if deleting `source` would lose the learner's text. */
+  private async mergeWords(
+    sql: SqlExecutor,
+    target: WordRecord,
+    source: WordRecord,
+  ): Promise<void> {
+    const fields = mergeLearnerText(target, source);
+    if (!fields) return;
+    await this.saveFields(sql, target.id, fields);
+    await this.setDeleted(sql, source.id, true);
   }
 
   private write<Result>(task: (sql: SqlExecutor) => Promise<Result>): Promise<Result> {

@@ -1,3 +1,4 @@
+import type { WordFields } from "@/api/types";
 import { getLesson } from "@/storage/lessonRepository";
 import { addWords, advanceDays, createLesson, getWord, openSession } from "@test/session";
 
@@ -56,6 +57,56 @@ test("replacing the spelling deletes the previous word", async () => {
   await services.words.replaceSpelling(wordId, "thrive");
 
   expect(await getWord(services, "thriving")).toBeUndefined();
+});
+
+describe("replacing the spelling with a saved word", () => {
+  async function replaceSpelling(misspeltFields: WordFields, savedFields: WordFields = {}) {
+    const { services } = await openSession();
+    const [misspeltId, savedId] = await addWords(services, "resiliant", "resilient");
+    await services.words.updateWord(misspeltId!, misspeltFields);
+    await services.words.updateWord(savedId!, savedFields);
+    await services.words.replaceSpelling(misspeltId!, "resilient");
+    await services.synchronizer.synchronize();
+    return {
+      misspeltWord: await getWord(services, "resiliant"),
+      savedWord: await getWord(services, "resilient"),
+    };
+  }
+
+  test.each([
+    [null, "from a podcast"],
+    ["from a podcast", "from a podcast"],
+    ["from work", "from work\nfrom a podcast"],
+  ])("turns its note %j into %j", async (note, expectedNote) => {
+    const { savedWord } = await replaceSpelling({ note: "from a podcast" }, { note });
+
+    expect(savedWord?.note).toBe(expectedNote);
+  });
+
+  test("moves the edits to it", async () => {
+    const edits = { editedDefinition: "tough", editedExamples: ["I am resilient."] };
+
+    const { savedWord } = await replaceSpelling(edits);
+
+    expect(savedWord).toMatchObject({ definition: "tough", examples: ["I am resilient."] });
+  });
+
+  test("deletes the previous word", async () => {
+    const { misspeltWord } = await replaceSpelling({ note: "from a podcast" });
+
+    expect(misspeltWord).toBeUndefined();
+  });
+
+  test.each<[string, WordFields, WordFields]>([
+    ["the notes exceed the limit", { note: "a".repeat(300) }, { note: "b".repeat(300) }],
+    ["the meanings differ", { editedDefinition: "tough" }, { editedDefinition: "strong" }],
+    ["the examples differ", { editedExamples: ["Be tough."] }, { editedExamples: ["Be strong."] }],
+  ])("keeps both words when %s", async (_, misspeltFields, savedFields) => {
+    expect(await replaceSpelling(misspeltFields, savedFields)).toMatchObject({
+      misspeltWord: misspeltFields,
+      savedWord: savedFields,
+    });
+  });
 });
 
 test("a deleted word leaves the word list of a ready lesson", async () => {
