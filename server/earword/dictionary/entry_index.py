@@ -13,7 +13,8 @@ from earword.dictionary.lookup_keys import (
     split_prefix,
 )
 
-PUNCTUATION_TO_SPACE = str.maketrans(dict.fromkeys(',.?!:;"-', " "))
+PUNCTUATION_TO_SPACE = str.maketrans(dict.fromkeys(",.?!:;\u201c\u201d-", " "))
+LIGHT_VERBS = frozenset({"do", "get", "give", "have", "make", "take"})
 
 
 class EntryIndex:
@@ -37,10 +38,28 @@ class EntryIndex:
                         examples_by_token[token].append(example)
         return examples_by_token
 
+    @cached_property
+    def _entries_by_light_verb_phrase(self) -> dict[str, StoredEntry]:
+        """Built on first use: only a phrase that matches nothing else needs it."""
+        entries: dict[str, StoredEntry] = {}
+        for key, entry in self.entries_by_key.items():
+            for sense in entry.senses:
+                for phrase in map(build_key, sense.collocations):
+                    verb, _, remainder = phrase.partition(" ")
+                    is_headword = remainder == key or split_prefix(remainder) == ("noun", key)
+                    if verb in LIGHT_VERBS and is_headword:
+                        senses = [sense, *(other for other in entry.senses if other is not sense)]
+                        entries.setdefault(phrase, entry.model_copy(update={"senses": senses}))
+        return entries
+
     def find_entry(self, key: str) -> StoredEntry | None:
         return self.entries_by_key.get(key) or self._entries_by_phrase_key.get(
             generalize_pronouns(key)
         )
+
+    def find_light_verb_entry(self, key: str) -> StoredEntry | None:
+        """Return "cold feet" for its collocation "get cold feet", with that sense first."""
+        return self._entries_by_light_verb_phrase.get(key)
 
     def find_compound_key(self, key: str) -> str | None:
         """Return the key that differs from `key` only in spaces: "well being" for "wellbeing"."""

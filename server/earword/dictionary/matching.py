@@ -44,7 +44,7 @@ class Matcher:
                 return Match(
                     match.target, match.preferred_parts_of_speech or prefix_parts_of_speech
                 )
-        return self._match_without_preposition(key)
+        return self._match_without_preposition(key) or self._match_without_light_verb(key)
 
     def _match_without_preposition(self, key: str) -> Match | None:
         """Match "aware of" to "aware", if that entry shows the word with that preposition."""
@@ -55,6 +55,17 @@ class Matcher:
         phrase = f"{match.target.headword} {last_token}"
         collocations = [text for sense in match.target.senses for text in sense.collocations]
         return match if any(find_headword_spans(phrase, text) for text in collocations) else None
+
+    def _match_without_light_verb(self, key: str) -> Match | None:
+        """Match "got cold feet" to "cold feet", if that entry shows the word with that verb."""
+        for reduced_key, _ in _reduce_key(key):
+            if " " not in reduced_key:
+                continue
+            lemma_keys = [lemma.key for lemma in find_lemmas(reduced_key, self._wordnet)]
+            for phrase in (reduced_key, *lemma_keys):
+                if entry := self._entry_index.find_light_verb_entry(phrase):
+                    return Match(entry)
+        return None
 
     def _match_key(self, key: str) -> Match | None:
         if entry := self._find_entry(key):

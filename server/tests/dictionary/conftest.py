@@ -1,10 +1,11 @@
 import pytest
 
+from earword.dictionary.entry_files import StoredEntry
 from earword.dictionary.lookup import Dictionary
 from earword.dictionary.pronunciation import Pronunciations
 from earword.dictionary.settings import DictionarySettings
 from earword.dictionary.wordnet import WordNet
-from tests.dictionary.entry_factories import build_entry
+from tests.dictionary.entry_factories import build_entry, build_sense
 
 HEADWORDS_BY_PART_OF_SPEECH = {
     "noun": [
@@ -36,6 +37,17 @@ ENTRIES = [
     build_entry("give someone a hand", "phrase"),
     build_entry("excel", "verb", collocations=("excel in sport", "truly excel")),
     build_entry("record", "noun", "verb"),
+    build_entry("cold feet", collocations=("get cold feet", "sudden cold feet")),
+    build_entry("blunt", "adjective", collocations=("give a blunt answer", "to be blunt")),
+    StoredEntry(
+        headword="pitch",
+        senses=[
+            build_sense("pitch", definition="a sports field"),
+            build_sense(
+                "pitch", definition="a sales talk", collocations=("make a pitch", "a sales pitch")
+            ),
+        ],
+    ),
     build_entry(
         "thrive",
         "verb",

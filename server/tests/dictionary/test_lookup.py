@@ -128,6 +128,26 @@ def test_other_final_preposition_has_no_entry(small_dictionary):
     assert small_dictionary.look_up("excel about") is None
 
 
+@pytest.mark.parametrize("query", ["get cold feet", "got cold feet", "to get cold feet"])
+def test_light_verb_of_a_collocation_is_optional(small_dictionary, query):
+    assert get_match(small_dictionary, query) == ("dictionary", "cold feet")
+
+
+def test_sense_with_the_light_verb_collocation_comes_first(small_dictionary):
+    senses = small_dictionary.look_up("make a pitch").senses
+
+    assert [sense.definition for sense in senses] == ["a sales talk", "a sports field"]
+
+
+def test_other_light_verb_has_no_entry(small_dictionary):
+    assert small_dictionary.look_up("make cold feet") is None
+
+
+@pytest.mark.parametrize("query", ["sudden cold feet", "give a blunt answer"])
+def test_collocation_with_another_content_word_has_no_entry(small_dictionary, query):
+    assert small_dictionary.look_up(query) is None
+
+
 def test_exact_headword_wins_over_a_lemma(small_dictionary):
     assert get_match(small_dictionary, "abandoned") == ("dictionary", "abandoned")
 
