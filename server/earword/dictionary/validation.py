@@ -73,9 +73,9 @@ def _find_sense_violations(headword: str, sense: StoredSense) -> Iterator[str]:
     sentences = [*sense.examples, *(sense.dialogue or ())]
     if sense.usage_note:
         sentences.append(sense.usage_note)
-        if QUOTATION_MARK_PATTERN.search(QUOTATION_PATTERN.sub("", sense.usage_note)):
-            yield f"usageNote has an unbalanced or straight quotation mark: {sense.usage_note!r}"
     for sentence in sentences:
+        if QUOTATION_MARK_PATTERN.search(QUOTATION_PATTERN.sub("", sentence)):
+            yield f"sentence has an unbalanced or straight quotation mark: {sentence!r}"
         if not SENTENCE_PATTERN.fullmatch(anyascii(sentence)):
             yield f"sentence needs a capital letter and final punctuation: {sentence!r}"
     for text in (sense.definition, *sense.collocations, *sentences):

@@ -34,6 +34,7 @@ def test_valid_entry_has_no_violations():
         (replace_first_example("We have no money left this month."), "lacks the headword"),
         (replace_first_example("our budget is very small this month"), "capital letter"),
         (replace_first_example("Our budget is 500 dollars a month."), "digit, abbreviation"),
+        (replace_first_example('"Check the budget first," he said to me.'), "straight quotation"),
         ({"collocations": ("a tight budget", "save money")}, "lacks the headword"),
         ({"dialogue": ("Can we afford it?", "I doubt it.")}, "dialogue lacks the headword"),
     ],
