@@ -1,6 +1,7 @@
 import type { Adapters } from "@/platform/adapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 import { createHttpTransport } from "@/platform/expo/httpTransport";
+import { ColorSchemeProvider } from "@/theme/ColorSchemeProvider";
 import Constants from "expo-constants";
 import { lazy, type ReactElement, Suspense } from "react";
 import { Platform } from "react-native";
@@ -48,8 +49,10 @@ export function DevApp(): ReactElement {
   return (
     <Suspense>
       <LoadedApp />
-      <TestLoginDialog />
-      <TestStoreDialog />
+      <ColorSchemeProvider>
+        <TestLoginDialog />
+        <TestStoreDialog />
+      </ColorSchemeProvider>
     </Suspense>
   );
 }

@@ -2,7 +2,6 @@ import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, useEffect, useState } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -12,17 +11,16 @@ import { ToastHost } from "@/components/ui/ToastHost";
 import { SessionManagerContext } from "@/hooks/useServices";
 import type { Adapters } from "@/platform/adapters";
 import { SessionManager } from "@/services/session/sessionManager";
+import { ColorSchemeProvider } from "@/theme/ColorSchemeProvider";
 import { fontSources } from "@/theme/fonts";
-import { IsDarkContext } from "@/theme/useTheme";
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
   const [sessionManager] = useState(() => new SessionManager(adapters));
   const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const isDark = useColorScheme() === "dark";
   useEffect(() => () => void sessionManager.close(), [sessionManager]);
 
   return (
-    <IsDarkContext value={isDark}>
+    <ColorSchemeProvider>
       <GestureHandlerRootView>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar style="auto" />
@@ -34,6 +32,6 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement {
           </SessionManagerContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </IsDarkContext>
+    </ColorSchemeProvider>
   );
 }
