@@ -20,6 +20,8 @@ export const PROBLEM_TITLES: Record<PlaybackProblem, string> = {
   unplayable: "Couldn't play this lesson",
 };
 
+const BUTTON_PROPS = { isCompact: true, maxFontSizeMultiplier: CONTROL_FONT_SCALE_LIMIT };
+
 /** A playback problem, or else the summary of the lesson before an automatic start. */
 export function PlayerNotice(): ReactElement | null {
   const navigation = useNavigation();
@@ -30,16 +32,16 @@ export function PlayerNotice(): ReactElement | null {
   if (problem) {
     return (
       <Notice title={PROBLEM_TITLES[problem]} message="Your place is saved.">
-        <Button label="Retry" isCompact onPress={() => playback.controls.play()} />
+        <Button label="Retry" {...BUTTON_PROPS} onPress={() => playback.controls.play()} />
       </Notice>
     );
   }
   if (!finishedWordIds?.length) return null;
   return (
-    <Notice title="Last lesson finished">
+    <Notice title="Previous lesson finished">
       <Button
         label="Practise"
-        isCompact
+        {...BUTTON_PROPS}
         onPress={() => {
           playback.controls.pause();
           playback.dismissSummary();

@@ -26,6 +26,7 @@ interface ButtonProps extends Omit<TouchableProps, "children"> {
   /** A pill for use inside rows and cards. */
   isCompact?: boolean;
   isBusy?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -34,6 +35,7 @@ export function Button({
   variant = "primary",
   isCompact = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -59,6 +61,7 @@ export function Button({
         variant={isCompact ? "captionStrong" : "label"}
         color={content}
         isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

@@ -26,6 +26,7 @@ export function Text({
   variant = "body",
   color = "text",
   isCentered = false,
+  maxFontSizeMultiplier = FONT_SCALE_LIMITS[variant] ?? DEFAULT_FONT_SCALE_LIMIT,
   style,
   ...props
 }: TextProps): ReactElement {
@@ -33,7 +34,7 @@ export function Text({
   const variantStyle = textVariants[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={FONT_SCALE_LIMITS[variant] ?? DEFAULT_FONT_SCALE_LIMIT}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[variantStyle, { color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...props}
     />
