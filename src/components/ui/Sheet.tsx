@@ -5,6 +5,7 @@ import {
   BottomSheetScrollView,
   BottomSheetTextInput,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -31,6 +32,7 @@ interface SheetProps {
 export function Sheet({ title, isOpen, onClose, action, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
 
@@ -50,6 +52,11 @@ export function Sheet({ title, isOpen, onClose, action, children }: SheetProps):
     });
     return () => subscription.remove();
   }, [isOpen, onClose]);
+
+  // The portal is above the navigator, so it would cover a screen that a reminder or a link opens.
+  useEffect(() => {
+    if (isOpen) return navigation.addListener("blur", onClose);
+  }, [isOpen, navigation, onClose]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;

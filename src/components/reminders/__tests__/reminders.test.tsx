@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import type { NotificationPermission } from "@/platform/reminderScheduler";
 import { RESCHEDULE_DELAY_MS } from "@/services/reminderService";
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
-import { advanceApp, launchApp, press, renderApp, typeText } from "@test/renderApp";
+import { advanceApp, launchApp, openTab, press, renderApp, typeText } from "@test/renderApp";
 import { addWords, advanceDays, openSession } from "@test/session";
 
 const OFFER_TEXT = /Can Earword remind you/;
@@ -103,6 +103,17 @@ describe("a tapped reminder", () => {
 
     expect(screen.getByText("1 of 1")).toBeOnTheScreen();
     expect(screen.getByText("candid")).toBeOnTheScreen();
+  });
+
+  test("closes a sheet that would cover its Review card", async () => {
+    const { scheduler, wordId } = await renderWithDueWord();
+    await openTab("Words");
+    await press("Add words");
+
+    scheduler.tapNotification(wordId);
+    await advanceApp();
+
+    expect(screen.queryByLabelText("Words or phrases", { includeHiddenElements: true })).toBeNull();
   });
 
   test("replaces a finished round of the same word", async () => {
