@@ -5,24 +5,30 @@ import { createStore, useStore } from "zustand";
 import { DevDialog } from "../DevDialog";
 import type { PurchaseStatus } from "./fakeBilling";
 
-const dialogStore = createStore<{ finish: ((status: PurchaseStatus) => void) | null }>(() => ({
-  finish: null,
-}));
+const dialogStore = createStore<{ resolvePurchase: ((status: PurchaseStatus) => void) | null }>(
+  () => ({
+    resolvePurchase: null,
+  }),
+);
 
 export function showTestStoreDialog(): Promise<PurchaseStatus> {
-  return new Promise<PurchaseStatus>((finish) => dialogStore.setState({ finish })).finally(() =>
-    dialogStore.setState({ finish: null }),
-  );
+  return new Promise<PurchaseStatus>((resolvePurchase) =>
+    dialogStore.setState({ resolvePurchase }),
+  ).finally(() => dialogStore.setState({ resolvePurchase: null }));
 }
 
 export function TestStoreDialog(): ReactElement | null {
-  const finish = useStore(dialogStore, (state) => state.finish);
-  if (!finish) return null;
+  const resolvePurchase = useStore(dialogStore, (state) => state.resolvePurchase);
+  if (!resolvePurchase) return null;
   return (
-    <DevDialog title="Test store" onCancel={() => finish("cancelled")}>
-      <ListItem icon="check" title="Pay" onPress={() => finish("purchased")} />
-      <ListItem icon="clock-outline" title="Leave pending" onPress={() => finish("pending")} />
-      <ListItem icon="close" title="Decline the card" onPress={() => finish("failed")} />
+    <DevDialog title="Test store" onCancel={() => resolvePurchase("cancelled")}>
+      <ListItem icon="check" title="Pay" onPress={() => resolvePurchase("purchased")} />
+      <ListItem
+        icon="clock-outline"
+        title="Leave pending"
+        onPress={() => resolvePurchase("pending")}
+      />
+      <ListItem icon="close" title="Decline the card" onPress={() => resolvePurchase("failed")} />
     </DevDialog>
   );
 }

@@ -3,7 +3,7 @@ import type { Billing, Offer, PurchaseResult } from "@/platform/billing";
 
 export type PurchaseStatus = PurchaseResult["status"];
 
-/** A store whose receipts the dev servers accept. `chooseStatus` plays its payment dialog. */
+/** A store whose receipts the dev servers accept. `chooseStatus` simulates its payment dialog. */
 export class FakeBilling implements Billing {
   offers: Offer[] = [
     { id: "premium.yearly", period: "year", price: "$39.99" },

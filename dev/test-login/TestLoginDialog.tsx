@@ -8,22 +8,22 @@ import { testLoginStore } from "./testLoginProvider";
 
 /** Stands in for the identity provider's sign-in page. */
 export function TestLoginDialog(): ReactElement | null {
-  const finish = useStore(testLoginStore, (state) => state.finish);
+  const resolveLogin = useStore(testLoginStore, (state) => state.resolveLogin);
   const [loginName, setLoginName] = useState("");
-  if (!finish) return null;
+  if (!resolveLogin) return null;
   return (
-    <DevDialog title="Test sign-in" onCancel={() => finish(null)}>
+    <DevDialog title="Test sign-in" onCancel={() => resolveLogin(null)}>
       <ListItem
         icon="account-outline"
         title="New learner"
         subtitle="Starts empty"
-        onPress={() => finish("learner")}
+        onPress={() => resolveLogin("learner")}
       />
       <ListItem
         icon="account-star-outline"
         title="Demo learner"
         subtitle="Has words, lessons and progress"
-        onPress={() => finish("demo")}
+        onPress={() => resolveLogin("demo")}
       />
       <TextField
         label="Another login name"
@@ -31,7 +31,7 @@ export function TestLoginDialog(): ReactElement | null {
         returnKeyType="go"
         value={loginName}
         onChangeText={(text) => setLoginName(text.toLowerCase().replace(/[^a-z0-9-]/g, "-"))}
-        onSubmitEditing={() => finish(loginName || null)}
+        onSubmitEditing={() => resolveLogin(loginName || null)}
       />
     </DevDialog>
   );

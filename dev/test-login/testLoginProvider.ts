@@ -2,10 +2,10 @@ import type { SignInRequest } from "@/api/types";
 import type { IdentityProvider } from "@/platform/adapters";
 import { createStore } from "zustand/vanilla";
 
-/** `finish` is set while a sign-in waits for the dialog's choice. */
-export const testLoginStore = createStore<{ finish: ((loginName: string | null) => void) | null }>(
-  () => ({ finish: null }),
-);
+/** `resolveLogin` is set while a sign-in waits for the dialog's choice. */
+export const testLoginStore = createStore<{
+  resolveLogin: ((loginName: string | null) => void) | null;
+}>(() => ({ resolveLogin: null }));
 
 /** The dev servers take the authorization code as the login name and ignore the other fields. */
 export function buildTestLoginRequest(loginName: string): SignInRequest {
@@ -21,8 +21,8 @@ export const testLoginProvider: IdentityProvider = {
   authorize: () =>
     new Promise((resolve) => {
       testLoginStore.setState({
-        finish(loginName) {
-          testLoginStore.setState({ finish: null });
+        resolveLogin(loginName) {
+          testLoginStore.setState({ resolveLogin: null });
           resolve(loginName === null ? null : buildTestLoginRequest(loginName));
         },
       });

@@ -7,7 +7,9 @@ import { useServices } from "./useServices";
 const CLOCK_CHECK_INTERVAL_MS = 60_000;
 
 /** Returns a value derived from the current time, checked once a minute and on foregrounding. */
-export function useClockValue<Value extends string | number>(derive: (now: Date) => Value): Value {
+export function useClockValue<Value extends string | number>(
+  deriveValue: (now: Date) => Value,
+): Value {
   const { adapters, connectivity } = useServices();
   const subscribe = useCallback(
     (onChange: () => void) => {
@@ -20,7 +22,7 @@ export function useClockValue<Value extends string | number>(derive: (now: Date)
     },
     [connectivity],
   );
-  return useSyncExternalStore(subscribe, () => derive(adapters.getNow()));
+  return useSyncExternalStore(subscribe, () => deriveValue(adapters.getNow()));
 }
 
 export function useToday(): LocalDate {

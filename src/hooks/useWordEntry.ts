@@ -16,7 +16,7 @@ export interface WordEntry {
   /** Describes the saved part of an entry whose other words were rejected. */
   partialResultMessage: string | null;
   setText(text: string): void;
-  submit(): void;
+  submitText(): void;
 }
 
 interface WordEntryOptions {
@@ -66,7 +66,7 @@ export function useWordEntry({
     },
   });
 
-  function submit(): void {
+  function submitText(): void {
     const entries = splitWordEntries(text);
     if (entries.length === 0) {
       setErrorMessages([WORD_VIOLATION_MESSAGES.empty]);
@@ -79,5 +79,5 @@ export function useWordEntry({
     }
   }
 
-  return { text, errorMessages, partialResultMessage, setText, submit };
+  return { text, errorMessages, partialResultMessage, setText, submitText };
 }

@@ -45,7 +45,7 @@ export function WordEntryForm({ draft, onSaved }: WordEntryFormProps): ReactElem
       {!isOnline && (
         <Banner icon="cloud-off-outline" message="You're offline. Meanings will arrive later." />
       )}
-      <Button label="Add" onPress={entry.submit} />
+      <Button label="Add" onPress={entry.submitText} />
     </>
   );
 }

@@ -22,13 +22,13 @@ export function useWordSelection(initialWordIds: string[]): WordSelection {
     isFull: wordIds.length >= MAX_LESSON_WORD_COUNT,
     includes: (wordId) => wordIds.includes(wordId),
     add(addedWordIds) {
-      const merge = (currentIds: string[]): string[] => [
+      const mergeIds = (currentIds: string[]): string[] => [
         ...new Set([...currentIds, ...addedWordIds]),
       ];
-      if (merge(wordIds).length > MAX_LESSON_WORD_COUNT) {
+      if (mergeIds(wordIds).length > MAX_LESSON_WORD_COUNT) {
         toasts.show(`A lesson has room for ${MAX_LESSON_WORD_COUNT} words.`);
       }
-      setWordIds((currentIds) => merge(currentIds).slice(0, MAX_LESSON_WORD_COUNT));
+      setWordIds((currentIds) => mergeIds(currentIds).slice(0, MAX_LESSON_WORD_COUNT));
     },
     remove: (wordId) => setWordIds((currentIds) => currentIds.filter((id) => id !== wordId)),
   };

@@ -37,9 +37,9 @@ export function QuickAddField(): ReactElement {
       returnKeyType="done"
       value={entry.text}
       errorMessages={entry.errorMessages}
-      accessory={entry.text !== "" && <Button label="Add" isCompact onPress={entry.submit} />}
+      accessory={entry.text !== "" && <Button label="Add" isCompact onPress={entry.submitText} />}
       onChangeText={entry.setText}
-      onSubmitEditing={entry.submit}
+      onSubmitEditing={entry.submitText}
     />
   );
 }

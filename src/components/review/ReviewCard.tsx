@@ -74,7 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   prompt: { alignItems: "center", gap: spacing.sm },
   divider: { alignSelf: "center", width: sizes.cover, height: 1, backgroundColor: colors.border },
-  // Room for a typical answer, so that the word does not move when it is revealed.
+  // The height of a typical answer, so that the word does not move when it is revealed.
   answer: { minHeight: 168, paddingTop: spacing.sm },
   meaning: { gap: spacing.md },
 }));

@@ -60,11 +60,11 @@ function Round({ words }: { words: Word[] }): ReactElement {
   if (!currentWord) return <ReviewSummary header={header} answeredWords={answeredWords} />;
 
   const isRevealed = revealedWordId === currentWord.id;
-  const reveal = (): void => setRevealedWordId(currentWord.id);
+  const revealMeaning = (): void => setRevealedWordId(currentWord.id);
   const footer = isRevealed ? (
     <AnswerButtons schedule={currentWord.schedule} onAnswer={recordAnswer} />
   ) : (
-    <Button label="Show meaning" onPress={reveal} />
+    <Button label="Show meaning" onPress={revealMeaning} />
   );
   return (
     <Screen header={header} footer={footer}>
@@ -72,7 +72,7 @@ function Round({ words }: { words: Word[] }): ReactElement {
         key={currentWord.id}
         word={currentWord}
         isRevealed={isRevealed}
-        onReveal={reveal}
+        onReveal={revealMeaning}
       />
     </Screen>
   );

@@ -30,7 +30,7 @@ export function ToastHost({ toasts }: { toasts: Toasts }): ReactElement {
   }, [toast, toasts]);
 
   const action = toast?.action;
-  // Mounted without a toast too: it only learns of a keyboard that opens after it mounts.
+  // Mounted without a toast too: KeyboardAvoidingView ignores a keyboard that is open at mount.
   return (
     <KeyboardAvoidingView
       behavior="padding"

@@ -16,7 +16,7 @@ import { useColors } from "@/theme/useTheme";
 
 import { useReplaceSpelling } from "./useReplaceSpelling";
 
-/** Stands in for the meaning while enrichment is pending or after it has failed. */
+/** Replaces the meaning while enrichment is pending or after it has failed. */
 export function EnrichmentCard({ word }: { word: Word }): ReactElement {
   return (
     <Card overline="Meaning">

@@ -16,13 +16,14 @@ export function OtherSensesCard({ word }: { word: Word }): ReactElement | null {
     mutationFn: (fields: WordFields) => words.updateWord(word.id, fields),
   });
 
-  // The learner's edits describe the previous sense, so they go with it and return with Undo.
+  // The learner's edits describe the previous sense, so switching clears them; Undo restores them.
   function switchSense(newSenseIndex: number): void {
     const { senseIndex, editedDefinition, editedExamples } = word;
-    const undo = (): void => updateWord.mutate({ senseIndex, editedDefinition, editedExamples });
+    const restoreSense = (): void =>
+      updateWord.mutate({ senseIndex, editedDefinition, editedExamples });
     updateWord.mutate(
       { senseIndex: newSenseIndex, editedDefinition: null, editedExamples: null },
-      { onSuccess: () => toasts.show("Meaning changed", { label: "Undo", onPress: undo }) },
+      { onSuccess: () => toasts.show("Meaning changed", { label: "Undo", onPress: restoreSense }) },
     );
   }
 

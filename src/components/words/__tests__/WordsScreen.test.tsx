@@ -46,7 +46,7 @@ test("the delete action removes the row", async () => {
   expect(screen.queryByText("blunt")).toBeNull();
 });
 
-test("Undo brings a deleted row back", async () => {
+test("Undo restores a deleted row", async () => {
   await openWords();
   await deleteRow(/^blunt/);
 
