@@ -2,8 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { test as baseTest, expect, type Page } from "@playwright/test";
 
-/** Chromium's own notices of failed requests and of software rendering. */
-const BROWSER_NOTICE_PATTERN = /^Failed to load resource|^WebSocket|GL Driver Message/;
+/** Notices about the environment: failed requests, software rendering and Reduce Motion. */
+const BROWSER_NOTICE_PATTERN =
+  /^Failed to load resource|^WebSocket|GL Driver Message|Reduced motion setting/;
 
 /** Fails a test in which the app logs a warning or an error. */
 export const test = baseTest.extend({

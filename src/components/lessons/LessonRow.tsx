@@ -22,7 +22,7 @@ export const LessonRow = memo(function LessonRow({ lesson }: { lesson: LessonRec
   const askToDelete = (): void => setLessonToDelete(lesson);
   return (
     <>
-      <SwipeToDelete onDelete={askToDelete}>
+      <SwipeToDelete itemId={lesson.id} onDelete={askToDelete}>
         {lesson.status === "generating" && (
           <GeneratingLesson lesson={lesson} onDelete={askToDelete} />
         )}

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useLayoutEffect, useState } from "react";
 import { type AccessibilityProps, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
@@ -12,31 +12,49 @@ import { IsSwipingContext } from "./Touchable";
 
 const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 96;
+/** A swiped row stays open until the list removes its item, or for at most this time. */
+const REMOVAL_TIMEOUT_MS = 800;
 
 interface SwipeToDeleteProps {
+  itemId: string;
   onDelete(): void;
   children: ReactNode;
 }
 
 /** One gesture and one animated style per row: ReanimatedSwipeable made lists slow to open. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const [isSwiping, setIsSwiping] = useState(false);
+  const [phase, setPhase] = useState<"idle" | "dragging" | "deleting">("idle");
+  const isSwiping = phase !== "idle";
   const offset = useSharedValue(0);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
+  // The row also closes when `itemId` changes, because the list recycles it for another item.
+  useLayoutEffect(() => {
+    if (phase !== "deleting") return;
+    const timer = setTimeout(() => setPhase("idle"), REMOVAL_TIMEOUT_MS);
+    return () => {
+      clearTimeout(timer);
+      offset.set(0);
+      setPhase("idle");
+    };
+  }, [itemId, offset, phase]);
+
   function finishSwipe(shouldDelete: boolean): void {
-    // The list reuses this row for another item, which must not start open.
-    offset.set(0);
-    setIsSwiping(false);
-    if (shouldDelete) onDelete();
+    if (shouldDelete) {
+      setPhase("deleting");
+      onDelete();
+    } else {
+      // Under Reduce Motion this runs on release, before the press that `isSwiping` must block.
+      requestAnimationFrame(() => setPhase("idle"));
+    }
   }
 
   const pan = Gesture.Pan()
     .activeOffsetX(-ACTIVATION_DISTANCE)
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(setPhase, "dragging"))
     .onUpdate((event) => offset.set(Math.min(0, event.translationX)))
     .onEnd((event, isCompleted) => {
       const shouldDelete = isCompleted && event.translationX <= -DELETE_DISTANCE;

@@ -25,7 +25,7 @@ export const WordRow = memo(function WordRow({ word, today, onDelete }: WordRowP
   const isLargeText = useIsLargeText();
   const deleteWord = (): void => onDelete(word);
   return (
-    <SwipeToDelete onDelete={deleteWord}>
+    <SwipeToDelete itemId={word.id} onDelete={deleteWord}>
       <Touchable
         {...buildDeleteActionProps(deleteWord)}
         style={[styles.row, isLargeText && styles.stackedRow]}
