@@ -16,8 +16,7 @@ for (const { colorScheme, viewport } of DISPLAYS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
     const violations: string[] = [];
-
-    await tourScreens(page, async (screenName) => {
+    async function recordViolations(screenName: string) {
       await waitForAnimations(page);
       // The app has no frames, so axe needs no second page to merge its results.
       const results = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -25,7 +24,12 @@ for (const { colorScheme, viewport } of DISPLAYS) {
         if (impact !== "serious" && impact !== "critical") continue;
         violations.push(`${screenName}: ${id}: ${nodes[0]?.html}`);
       }
-    });
+    }
+
+    await tourScreens(page, recordViolations);
+    await page.goto("/licences");
+    await expect(page.getByText("WordNet 3.0")).toBeVisible();
+    await recordViolations("licences");
 
     expect(violations).toEqual([]);
   });
