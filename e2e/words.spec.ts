@@ -27,7 +27,7 @@ test("saved words get their meanings from the dictionary and survive a reload", 
   await openTab(page, "Words");
   await getButton(page, /^resilient/).click();
 
-  await expect(page.getByText("adjective · /rɪˈzɪljənt/")).toBeVisible();
+  await expect(page.getByText("adjective · /\u2060rɪˈzɪljənt/")).toBeVisible();
 });
 
 test("swiping a row deletes its word", async ({ page }) => {

@@ -55,7 +55,8 @@ export function formatWordList(texts: string[], totalCount: number): string {
 
 /** "adjective · /ˈkændɪd/", or whichever part is known. */
 export function formatGrammar(word: { partOfSpeech: string | null; ipa: string | null }): string {
-  return [word.partOfSpeech, word.ipa && `/${word.ipa}/`].filter(Boolean).join(" · ");
+  // U+2060 prevents a line break after the opening slash.
+  return [word.partOfSpeech, word.ipa && `/\u2060${word.ipa}/`].filter(Boolean).join(" · ");
 }
 
 export function capitalize(text: string): string {

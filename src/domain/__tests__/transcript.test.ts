@@ -65,7 +65,7 @@ test("words are numbered in the order of teaching", () => {
   expect(getNowPlaying(lesson, transcript, 41)).toMatchObject({
     overline: "Word 2 of 2",
     headline: "candid",
-    detail: "adjective · /ˈkændɪd/",
+    detail: "adjective · /\u2060ˈkændɪd/",
   });
 });
 

@@ -38,7 +38,7 @@ test("acceptance check 3: a pending word gets its definition and examples", asyn
 test("the pronunciation and the collocations are shown", async () => {
   await openWord("candid");
 
-  expect(screen.getByText("adjective · /ˈsæmpəl/")).toBeOnTheScreen();
+  expect(screen.getByText("adjective · /\u2060ˈsæmpəl/")).toBeOnTheScreen();
   expect(screen.getByText("really candid")).toBeOnTheScreen();
 });
 
@@ -82,7 +82,7 @@ test("switching the sense changes the part of speech", async () => {
 
   await press(/^Use this meaning/);
 
-  expect(screen.getByText("noun · /ˈsæmpəl/")).toBeOnTheScreen();
+  expect(screen.getByText("noun · /\u2060ˈsæmpəl/")).toBeOnTheScreen();
 });
 
 test("Undo after switching the sense restores the learner's meaning", async () => {
