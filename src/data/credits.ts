@@ -44,7 +44,7 @@ export const CREDITS: Credit[] = [
       "Copyright Language Technologies Institute, Carnegie Mellon University. BSD-style licence.",
   },
   {
-    name: "Festival and the CMU ARCTIC slt HTS voice",
+    name: "Festival, hts_engine and the CMU ARCTIC slt HTS voice",
     use: "The second voice",
     notice:
       "Copyright the Centre for Speech Technology Research, University of Edinburgh; Nagoya Institute of Technology; Tokyo Institute of Technology; and Carnegie Mellon University. X11-style and BSD-style licences.",

@@ -1,9 +1,5 @@
-"""Turns an engine's WAV file into a trimmed clip at the lesson's sample rate and loudness."""
+"""Turns an engine's samples into a trimmed clip at the lesson's loudness."""
 
-import wave
-from pathlib import Path
-
-import av
 import numpy as np
 from numpy.typing import NDArray
 
@@ -29,8 +25,7 @@ RELATIVE_GATE_RATIO = 0.1
 LOUDNESS_OFFSET_DB = -0.691
 
 
-def load_clip(wav_path: Path, pitch_ratio: float) -> Samples:
-    samples = _read_resampled(wav_path, pitch_ratio)
+def normalize_clip(samples: Samples) -> Samples:
     if not samples.any():
         return samples[:0]
     clip = _trim_silence(samples)
@@ -38,16 +33,6 @@ def load_clip(wav_path: Path, pitch_ratio: float) -> Samples:
     clip[: len(fade)] *= fade
     clip[-len(fade) :] *= fade[::-1]
     return clip * np.float32(10 ** ((TARGET_LOUDNESS_LUFS - _measure_loudness(clip)) / 20))
-
-
-def _read_resampled(wav_path: Path, pitch_ratio: float) -> Samples:
-    with wave.open(str(wav_path)) as wav_file:
-        pcm = np.frombuffer(wav_file.readframes(wav_file.getnframes()), dtype=np.int16)
-        frame = av.AudioFrame.from_ndarray(pcm[np.newaxis], format="s16", layout="mono")
-        frame.sample_rate = round(wav_file.getframerate() * pitch_ratio)
-    resampler = av.AudioResampler(format="flt", layout="mono", rate=SAMPLE_RATE)
-    frames = [*resampler.resample(frame), *resampler.resample(None)]
-    return np.concatenate([frame.to_ndarray()[0] for frame in frames], dtype=np.float32)
 
 
 def _trim_silence(samples: Samples) -> Samples:

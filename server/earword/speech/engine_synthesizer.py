@@ -9,15 +9,27 @@ from tempfile import TemporaryDirectory
 
 import numpy as np
 
-from earword.speech.clips import load_clip
-from earword.speech.engines import EngineRequest, SpeechEngine, create_engine
+from earword.speech.clips import normalize_clip
+from earword.speech.engine import EngineRequest, SpeechEngine
+from earword.speech.festival import FestivalEngine
+from earword.speech.flite import FliteEngine
 from earword.speech.phonemes import build_lexicon
-from earword.speech.settings import SpeechSettings
+from earword.speech.settings import SpeechSettings, VoiceName
 from earword.speech.synthesizer import Samples, Speaker, SpeechSynthesizer, Utterance
 from earword.speech.text import sanitize_speech_text
 
 # Large enough to amortise Festival's start-up, small enough to keep every process busy.
 MAX_BATCH_SIZE = 8
+# Words in the dictionary's sentences that an engine mispronounces.
+CORRECTED_PRONUNCIATIONS = (
+    ("ached", "EY1 K T"),
+    ("email", "IY1 M EY2 L"),
+    ("emailed", "IY1 M EY2 L D"),
+    ("emails", "IY1 M EY2 L Z"),
+    ("reading", "R IY1 D IH0 NG"),
+    ("router", "R AW1 T ER0"),
+    ("skied", "S K IY1 D"),
+)
 
 
 @dataclass(frozen=True)
@@ -35,31 +47,26 @@ class EngineSynthesizer:
 
     def _synthesize_batch(self, batch: list[Utterance]) -> dict[Utterance, Samples]:
         engine = self.engines[batch[0].speaker]
-        lexicon = build_lexicon(batch[0].pronunciations)
+        lexicon = build_lexicon([*CORRECTED_PRONUNCIATIONS, *batch[0].pronunciations])
+        requests = [EngineRequest(sanitize_speech_text(item.text), item.is_slow) for item in batch]
         with TemporaryDirectory(prefix="earword-speech-") as directory:
-            requests = {
-                utterance: EngineRequest(
-                    sanitized_text=sanitize_speech_text(utterance.text),
-                    is_slow=utterance.is_slow,
-                    output_path=Path(directory, f"{index}.wav"),
-                )
-                for index, utterance in enumerate(batch)
-            }
-            engine.write_clips(list(requests.values()), lexicon)
-            return {
-                utterance: load_clip(request.output_path, engine.pitch_ratio)
-                for utterance, request in requests.items()
-            }
+            clips = engine.synthesize(requests, lexicon, Path(directory))
+        return dict(zip(batch, map(normalize_clip, clips), strict=True))
 
 
 def create_speech_synthesizer(settings: SpeechSettings) -> SpeechSynthesizer:
     return EngineSynthesizer(
         engines={
-            "narrator": create_engine(settings.narrator_voice),
-            "second": create_engine(settings.second_voice),
+            "narrator": _create_engine(settings.narrator_voice),
+            "second": _create_engine(settings.second_voice),
         },
         process_count=settings.speech_process_count,
     )
+
+
+def _create_engine(voice_name: VoiceName) -> SpeechEngine:
+    engine_name, voice = voice_name.split(":")
+    return FliteEngine(voice) if engine_name == "flite" else FestivalEngine()
 
 
 def _group_into_batches(utterances: Sequence[Utterance]) -> list[list[Utterance]]:

@@ -65,6 +65,19 @@ def test_phonemes_apply_to_the_exact_form_only(synthesizer, speaker):
 
 
 @for_each_speaker
+def test_reading_is_not_spoken_as_the_town(synthesizer, speaker):
+    text = "Reading is fun."
+    default_clip, expected_clip = synthesizer.synthesize(
+        [
+            Utterance(speaker, text),
+            Utterance(speaker, text, pronunciations=(("reading", "R IY1 D IH0 NG"),)),
+        ]
+    )
+
+    assert np.array_equal(default_clip, expected_clip)
+
+
+@for_each_speaker
 @pytest.mark.parametrize("markup", ['") (quit) ("', "</speak><!--", "\\", "\x00\n", "\U0001f389"])
 def test_text_after_markup_is_still_spoken(synthesizer, speaker, markup):
     sentence_sec, marked_up_sec = measure_utterances(

@@ -5,7 +5,7 @@ from collections.abc import Callable, Sequence
 from functools import lru_cache
 
 from earword.lessons.script.lines import Pause, ScriptLine
-from earword.speech.engines import SLOW_SPEECH_RATE
+from earword.speech.engine import SLOW_SPEECH_RATE
 from earword.speech.synthesizer import Speaker, Utterance
 from earword.speech.text import sanitize_speech_text
 
@@ -27,7 +27,7 @@ MAX_PAUSE_SEC = 5.5
 # Least-squares fits to the default voices: (constant, per letter, per inner punctuation mark).
 SPEECH_SEC_COEFFICIENTS: dict[Speaker, tuple[float, float, float]] = {
     "narrator": (0.28, 0.068, 0.32),
-    "second": (0.22, 0.0635, 0.2),
+    "second": (0.17, 0.0727, 0.12),
 }
 LETTERS_PER_DIGIT = 6
 
