@@ -42,15 +42,14 @@ export class Synchronizer {
     private readonly onWordsRefused?: (wordCount: number) => void,
   ) {}
 
-  pushOutbox(): Promise<void> {
-    return this.queue.add(() => this.push());
+  async pushOutbox(): Promise<void> {
+    // An empty outbox need not wait behind a long pull.
+    const operations = await this.context.database.read((sql) => getPendingOperations(sql, 1));
+    if (operations.length > 0) await this.queue.add(() => this.push());
   }
 
   /** Resolves to the count of rows that are still unsynced after a push or FLUSH_TIMEOUT_MS. */
   async flushOutbox(): Promise<number> {
-    const { database } = this.context;
-    // An empty outbox need not wait behind a long pull.
-    if ((await database.read(countUnsyncedRows)) === 0) return 0;
     await new Promise<void>((resolve) => {
       const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
       void this.pushOutbox()
@@ -58,7 +57,7 @@ export class Synchronizer {
         .then(resolve)
         .finally(() => clearTimeout(timer));
     });
-    return database.read(countUnsyncedRows);
+    return this.context.database.read(countUnsyncedRows);
   }
 
   synchronize(): Promise<void> {

@@ -118,6 +118,17 @@ describe("on a slow connection", () => {
     expect(await getWord(services, "blunt")).toBeDefined();
   });
 
+  test("pushing an empty outbox does not wait for a pull", async () => {
+    const { services } = await openSlowSession(20_000);
+    const finishedCalls: string[] = [];
+
+    void services.synchronizer.synchronize().then(() => finishedCalls.push("synchronize"));
+    void services.synchronizer.pushOutbox().then(() => finishedCalls.push("pushOutbox"));
+    await advanceTime(60_000);
+
+    expect(finishedCalls).toEqual(["pushOutbox", "synchronize"]);
+  });
+
   test("the timeout returns to its default after a complete pull", async () => {
     const { services } = await openSlowSession(40_000);
     const results = Promise.allSettled([1, 2, 3].map(() => services.synchronizer.synchronize()));
