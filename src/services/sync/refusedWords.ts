@@ -1,3 +1,4 @@
+import { mergeLearnerText } from "@/domain/wordEdits";
 import type { SqlExecutor } from "@/platform/adapters";
 import type { Database } from "@/storage/database";
 import { deleteEnrichmentAttempts } from "@/storage/enrichmentAttemptRepository";
@@ -44,9 +45,13 @@ export async function markWordsRefused(sql: SqlExecutor, wordIds: string[]): Pro
     sql,
     records.map((record) => ({ ...record, isDeleted: true })),
   );
+  const earlierRecords = await getValue(sql, REFUSED_WORDS);
   await setValue(sql, REFUSED_WORDS, [
-    ...records,
-    ...(await getValue(sql, REFUSED_WORDS)).filter((word) => !newIds.has(word.id)),
+    ...records.map((record) => {
+      const earlierRecord = earlierRecords.find(({ id }) => id === record.id);
+      return { ...record, ...(earlierRecord && mergeLearnerText(record, earlierRecord)) };
+    }),
+    ...earlierRecords.filter((word) => !newIds.has(word.id)),
   ]);
   return records.length;
 }

@@ -33,6 +33,17 @@ test("a word that is refused twice is listed once", async () => {
   expect(await getRefusedTexts(services)).toEqual(["candid"]);
 });
 
+test("a word that is refused twice keeps its first note", async () => {
+  const { services } = await openFullAccount();
+  await services.words.addWords([{ text: "candid", source: "import", note: "from a meeting" }]);
+  await services.synchronizer.synchronize();
+
+  await addWords(services, "candid");
+
+  const [record] = await services.database.read((sql) => getValue(sql, REFUSED_WORDS));
+  expect(record?.note).toBe("from a meeting");
+});
+
 test("a refusal shows a toast", async () => {
   const { services } = await openFullAccount();
 
