@@ -51,7 +51,9 @@ export function createUserServices(context: ServiceContext): UserServices {
   const enrichment = new EnrichmentQueue(context, synchronizer);
   const reviews = new ReviewService(context);
   const lessons = new LessonService(context, synchronizer, reviews);
-  const words = new WordService(context, reviews);
+  const words = new WordService(context, reviews, (savedText) =>
+    context.toasts.show(`“${savedText}” is already saved with other notes, so both words stay.`),
+  );
   const settings = new SettingsService(context);
   const reminders = new ReminderService(context);
   const requestSync = (): void => syncScheduler.requestSync();

@@ -35,6 +35,7 @@ export class WordService {
   constructor(
     private readonly context: Pick<ServiceContext, "adapters" | "database" | "userId">,
     private readonly reviews: ReviewService,
+    private readonly onMergeConflict?: (savedText: string) => void,
   ) {}
 
   getWordId(text: string): string {
@@ -91,7 +92,7 @@ export class WordService {
     source: WordRecord,
   ): Promise<void> {
     const fields = mergeLearnerText(target, source);
-    if (!fields) return;
+    if (!fields) return this.onMergeConflict?.(target.text);
     await this.saveFields(sql, target.id, fields);
     await this.setDeleted(sql, source.id, true);
   }

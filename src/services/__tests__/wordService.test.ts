@@ -70,6 +70,7 @@ describe("replacing the spelling with a saved word", () => {
     return {
       misspeltWord: await getWord(services, "resiliant"),
       savedWord: await getWord(services, "resilient"),
+      toast: services.toasts.store.getState().toast,
     };
   }
 
@@ -95,6 +96,17 @@ describe("replacing the spelling with a saved word", () => {
     const { misspeltWord } = await replaceSpelling({ note: "from a podcast" });
 
     expect(misspeltWord).toBeUndefined();
+  });
+
+  test("says why both words stay", async () => {
+    const { toast } = await replaceSpelling(
+      { editedDefinition: "tough" },
+      { editedDefinition: "strong" },
+    );
+
+    expect(toast?.message).toBe(
+      "“resilient” is already saved with other notes, so both words stay.",
+    );
   });
 
   test.each<[string, WordFields, WordFields]>([
