@@ -29,7 +29,7 @@ from sqlalchemy import (
     text,
 )
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.engine import Engine
+from sqlalchemy.engine import Engine, ExceptionContext
 from sqlalchemy.exc import DisconnectionError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute, Session, sessionmaker
@@ -110,6 +110,13 @@ def set_idle_transaction_timeout(connection: psycopg.Connection, *_pool_state: o
     connection.commit()
 
 
+def report_timeout_as_outage(context: ExceptionContext) -> None:
+    """psycopg classes the idle timeout as an internal error, which callers would not retry."""
+    error = context.original_exception
+    if isinstance(error, psycopg.errors.IdleInTransactionSessionTimeout):
+        raise OperationalError(context.statement, None, error)
+
+
 def reject_closed_connection(connection: psycopg.Connection, *_pool_state: object) -> None:
     """Make the pool replace a connection that PostgreSQL closed, such as in a restart.
 
@@ -140,6 +147,7 @@ def create_database_engine(settings: DatabaseSettings, *, autocommit: bool = Fal
     )
     event.listen(engine, "connect", set_idle_transaction_timeout)
     event.listen(engine, "checkout", reject_closed_connection)
+    event.listen(engine, "handle_error", report_timeout_as_outage)
     return engine
 
 

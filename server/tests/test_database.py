@@ -1,5 +1,6 @@
 from pathlib import Path
 
+import pytest
 from alembic import command
 from alembic.config import Config
 
@@ -51,3 +52,15 @@ def test_stalled_process_loses_the_lock_of_an_account(learner, settings, monkeyp
 
     stalled_session.invalidate()
     assert result["status"] == "applied"
+
+
+def test_stalled_process_sees_its_timeout_as_an_outage(learner, settings, monkeypatch):
+    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT_MS", 200)
+    engine = database.create_database_engine(settings)
+    with database.create_session_factory(engine)() as stalled_session:
+        lock_user(stalled_session, learner.id)
+        # The push waits for the lock, so it returns only after the timeout.
+        learner.push(learner.build_add_word("candid"))
+
+        with pytest.raises(database.DATABASE_UNAVAILABLE_ERRORS):
+            lock_user(stalled_session, learner.id)
