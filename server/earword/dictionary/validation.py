@@ -16,7 +16,7 @@ MAX_FRAME_USE_COUNT = 2
 
 UNSPEAKABLE_PATTERN = re.compile(r"[^A-Za-z ,.?!':;\"-]|\b(?:etc|Mr|Mrs|Ms|Dr|sb|sth|vs)\b|\w\.\w")
 SENTENCE_PATTERN = re.compile(r"\"?[A-Z].*[.?!]\"?")
-QUOTATION_PATTERN = re.compile(r"\u201c(?! )[^\u201c\u201d]+(?<! )\u201d")
+BALANCED_QUOTATION_PATTERN = re.compile(r"\u201c(?! )[^\u201c\u201d]+(?<! )\u201d")
 QUOTATION_MARK_PATTERN = re.compile(r"[\u201c\u201d\"]")
 
 
@@ -74,7 +74,7 @@ def _find_sense_violations(headword: str, sense: StoredSense) -> Iterator[str]:
     if sense.usage_note:
         sentences.append(sense.usage_note)
     for sentence in sentences:
-        if QUOTATION_MARK_PATTERN.search(QUOTATION_PATTERN.sub("", sentence)):
+        if QUOTATION_MARK_PATTERN.search(BALANCED_QUOTATION_PATTERN.sub("", sentence)):
             yield f"sentence has an unbalanced or straight quotation mark: {sentence!r}"
         if not SENTENCE_PATTERN.fullmatch(anyascii(sentence)):
             yield f"sentence needs a capital letter and final punctuation: {sentence!r}"

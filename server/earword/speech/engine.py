@@ -1,4 +1,4 @@
-"""What the flite and Festival engines share."""
+"""The interface of a speech engine, and the runner of its programs."""
 
 import subprocess
 from collections.abc import Sequence

@@ -9,6 +9,7 @@ from pathlib import Path
 
 import numpy as np
 
+from earword.dictionary.validation import MAX_HEADWORD_TOKEN_COUNT
 from earword.speech.engine import SLOW_SPEECH_RATE, EngineRequest, run_program
 from earword.speech.phonemes import (
     Lexicon,
@@ -26,7 +27,7 @@ HOMOGRAPHS = frozenset({"read", "reading", "lead"})
 
 LABEL_TICKS_PER_SEC = 10_000_000
 # Each phone moves this far towards the typical duration, so that none is too short to hear.
-DURATION_EVENING_RATIO = 0.4
+DURATION_SMOOTHING_RATIO = 0.4
 TYPICAL_PHONE_SEC = 0.085
 
 
@@ -38,19 +39,24 @@ class FestivalEngine:
         texts = [request.sanitized_text for request in requests]
         voice_path = _write_labels(texts, lexicon, label_paths)
         for request, label_path in zip(requests, label_paths, strict=True):
-            rate = SLOW_SPEECH_RATE if request.is_slow else 1
-            label_path.write_text(retime_labels(label_path.read_text(), rate))
+            label_path.write_text(retime_labels(label_path.read_text(), request))
         return [_synthesize_labels(label_path, voice_path) for label_path in label_paths]
 
 
-def retime_labels(labels: str, rate: float) -> str:
-    """Even out the phone durations in `labels`, whose lines are "start end context"."""
+def retime_labels(labels: str, request: EngineRequest) -> str:
+    """Smooth the phone durations in `labels`, whose lines are "start end context"."""
+    rate = SLOW_SPEECH_RATE if request.is_slow else 1
+    # A learner repeats these lines, so their long vowels stay long.
+    is_emphasized = (
+        request.is_slow or len(request.sanitized_text.split()) <= MAX_HEADWORD_TOKEN_COUNT
+    )
     lines = []
     start_tick = 0
     for old_start_tick, old_end_tick, context in map(str.split, labels.splitlines()):
         duration_sec = (int(old_end_tick) - int(old_start_tick)) / LABEL_TICKS_PER_SEC
-        if "-pau+" not in context:
-            duration_sec += (TYPICAL_PHONE_SEC - duration_sec) * DURATION_EVENING_RATIO
+        is_pause = "-pau+" in context
+        if not is_pause and (duration_sec < TYPICAL_PHONE_SEC or not is_emphasized):
+            duration_sec += (TYPICAL_PHONE_SEC - duration_sec) * DURATION_SMOOTHING_RATIO
         end_tick = start_tick + round(duration_sec / rate * LABEL_TICKS_PER_SEC)
         lines.append(f"{start_tick} {end_tick} {context}\n")
         start_tick = end_tick

@@ -23,6 +23,8 @@ HOP_SAMPLE_COUNT = SAMPLE_RATE // FRAMES_PER_SEC
 # Two hops of excitation, and 30 ms for the filter's response to decay.
 HOPS_PER_FFT = 8
 FFT_SIZE = HOPS_PER_FFT * HOP_SAMPLE_COUNT
+# Bounds the memory of a long line.
+FRAMES_PER_BLOCK = 100
 WINDOW = np.hanning(2 * HOP_SAMPLE_COUNT + 1)[:-1].astype(np.float32)
 
 
@@ -41,12 +43,14 @@ LOG_GAIN_BASIS, PHASE_BASIS = WARPED_BASIS.real.copy(order="C"), WARPED_BASIS.im
 def generate_samples(mel_cepstra: NDArray[np.float32], pitches_hz: NDArray[np.float32]) -> Samples:
     """Return the samples of one row per frame. A pitch of 0 marks an unvoiced frame."""
     excitation = np.pad(_generate_excitation(pitches_hz * FREQUENCY_RATIO), HOP_SAMPLE_COUNT // 2)
-    segments = sliding_window_view(excitation, len(WINDOW))[::HOP_SAMPLE_COUNT] * WINDOW
-    spectra = np.fft.rfft(segments, FFT_SIZE) * _compute_filters(mel_cepstra)
-    responses = np.fft.irfft(spectra).reshape(-1, HOPS_PER_FFT, HOP_SAMPLE_COUNT)
-    hops = np.zeros((len(responses) + HOPS_PER_FFT, HOP_SAMPLE_COUNT), np.float32)
-    for hop_index in range(HOPS_PER_FFT):
-        hops[hop_index : hop_index + len(responses)] += responses[:, hop_index]
+    segments = sliding_window_view(excitation, len(WINDOW))[::HOP_SAMPLE_COUNT]
+    hops = np.zeros((len(segments) + HOPS_PER_FFT, HOP_SAMPLE_COUNT), np.float32)
+    for start_index in range(0, len(segments), FRAMES_PER_BLOCK):
+        block = slice(start_index, start_index + FRAMES_PER_BLOCK)
+        spectra = np.fft.rfft(segments[block] * WINDOW, FFT_SIZE)
+        responses = np.fft.irfft(spectra * _compute_filters(mel_cepstra[block]))
+        for hop_index, response_hops in enumerate(np.hsplit(responses, HOPS_PER_FFT), start_index):
+            hops[hop_index : hop_index + len(responses)] += response_hops
     return hops.ravel()
 
 

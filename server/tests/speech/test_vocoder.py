@@ -10,7 +10,7 @@ from earword.speech.vocoder import (
 )
 
 
-def generate_second(pitch_hz, coefficients=()):
+def generate_one_second_of_samples(pitch_hz, coefficients=()):
     mel_cepstra = np.zeros((FRAMES_PER_SEC, COEFFICIENT_COUNT), np.float32)
     mel_cepstra[:, : len(coefficients)] = coefficients
     samples = generate_samples(mel_cepstra, np.full(FRAMES_PER_SEC, pitch_hz, np.float32))
@@ -22,19 +22,21 @@ def get_magnitudes_by_hz(samples):
 
 
 def test_voiced_frames_have_the_lowered_pitch():
-    magnitudes = get_magnitudes_by_hz(generate_second(pitch_hz=200))
+    magnitudes = get_magnitudes_by_hz(generate_one_second_of_samples(pitch_hz=200))
 
     assert 100 + np.argmax(magnitudes[100:300]) == round(200 * FREQUENCY_RATIO)
 
 
 @pytest.mark.parametrize("pitch_hz", [0, 120, 300])
 def test_the_first_coefficient_is_the_log_of_the_amplitude_at_any_pitch(pitch_hz):
-    samples = generate_second(pitch_hz, coefficients=[np.log(5)])
+    samples = generate_one_second_of_samples(pitch_hz, coefficients=[np.log(5)])
 
     assert np.sqrt(np.mean(samples**2)) == pytest.approx(5, rel=0.05)
 
 
 def test_a_positive_second_coefficient_favours_low_frequencies():
-    magnitudes = get_magnitudes_by_hz(generate_second(pitch_hz=0, coefficients=[0, 1]))
+    magnitudes = get_magnitudes_by_hz(
+        generate_one_second_of_samples(pitch_hz=0, coefficients=[0, 1])
+    )
 
     assert magnitudes[:500].mean() > 5 * magnitudes[-500:].mean()

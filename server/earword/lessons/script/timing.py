@@ -27,7 +27,7 @@ MAX_PAUSE_SEC = 5.5
 # Least-squares fits to the default voices: (constant, per letter, per inner punctuation mark).
 SPEECH_SEC_COEFFICIENTS: dict[Speaker, tuple[float, float, float]] = {
     "narrator": (0.28, 0.068, 0.32),
-    "second": (0.17, 0.0727, 0.12),
+    "second": (0.28, 0.07, 0.12),
 }
 LETTERS_PER_DIGIT = 6
 
