@@ -1,0 +1,50 @@
+import { EXPECTED_NOTES, EXPECTED_TEXTS } from "./expectedWords";
+import { readNotes, readTexts } from "./readFile";
+
+describe("a list gives each word its note", () => {
+  test.each([
+    ["dashes", "candid – honest\nput up with - accept"],
+    ["dashes without spaces", "candid—honest\nput up with—accept"],
+    ["colons and equals signs", "candid: honest\nput up with = accept"],
+    ["arrows", "• candid → honest\n• put up with -> accept"],
+    ["parentheses", "1) candid (honest)\n2) put up with (accept)"],
+    ["aligned columns", "candid        honest\nput up with   accept"],
+    ["a header line", "Word - Meaning\ncandid - honest\nput up with - accept"],
+    ["grammar and IPA", "candid /ˈkændɪd/ (adj.): honest\nput up with [phr v] – accept"],
+    [
+      "labelled records",
+      "Word: candid\nDefinition: honest\n\nWord: put up with\nDefinition: accept",
+    ],
+    ["meanings on the next line", "1. candid\nhonest\n2. put up with\naccept"],
+    ["questions and answers", "Q: candid\nA: honest\n\nQ: put up with\nA: accept"],
+    ["card sides", "Front: candid\nBack: honest\n\nFront: put up with\nBack: accept"],
+    ["paragraphs of two lines", "candid\nhonest\n\nput up with\naccept"],
+  ])("%s", (_name, text) => {
+    expect(readNotes(text)).toEqual(EXPECTED_NOTES);
+  });
+});
+
+describe("a list gives only its words", () => {
+  test.each([
+    ["one on each line", "candid\nput up with\n\nthrive.\n"],
+    [
+      "a part of speech before the meaning",
+      "candid adj honest\nput up with v. accept\nthrive v. grow",
+    ],
+    [
+      "definitions on alternate lines",
+      "candid\nsaying what you really think\nput up with\nto accept something that is bad\nthrive\ndo well",
+    ],
+    ["a sentence below each word", "candid\nShe was candid.\nput up with\nthrive\nPlants thrive."],
+    ["Chinese after a space", "candid adj. 坦率的\nput up with 忍受\nthrive v.茁壮成长"],
+  ])("%s", (_name, text) => {
+    expect(readTexts(text)).toEqual(EXPECTED_TEXTS);
+  });
+});
+
+test("a comma in a meaning does not start a column", () => {
+  expect(readNotes("blunt – direct, rude\ncandid – open, honest")).toEqual({
+    blunt: "direct, rude",
+    candid: "open, honest",
+  });
+});
