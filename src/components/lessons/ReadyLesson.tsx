@@ -11,6 +11,7 @@ import { useLessonDownload } from "@/hooks/useDownloads";
 import { useIsOnline, useServices } from "@/hooks/useServices";
 import { sizes, spacing } from "@/theme/tokens";
 
+import { DownloadBadge } from "./DownloadBadge";
 import { DownloadControl } from "./DownloadControl";
 import { DownloadIndicator } from "./DownloadIndicator";
 import { describeReadyLesson } from "./lessonLabels";
@@ -27,7 +28,6 @@ export function ReadyLesson({ lesson, onDelete }: ReadyLessonProps): ReactElemen
   const isOnline = useIsOnline();
   const download = useLessonDownload(lesson.id);
   const isDownloaded = download.status === "downloaded";
-  const { summary, warning } = describeReadyLesson(lesson, download, isOnline);
 
   const openLesson = (): void => {
     if (isOnline || isDownloaded) navigation.navigate("Player", { lessonId: lesson.id });
@@ -36,12 +36,14 @@ export function ReadyLesson({ lesson, onDelete }: ReadyLessonProps): ReactElemen
   return (
     <View style={styles.row}>
       <Touchable {...buildDeleteActionProps(onDelete)} style={styles.summary} onPress={openLesson}>
-        <LessonSummary lesson={lesson} statusText={summary} statusColor="textMuted">
-          {warning && (
-            <Text variant="caption" color="learningText">
-              {warning}
-            </Text>
-          )}
+        <LessonSummary
+          lesson={lesson}
+          statusText={describeReadyLesson(lesson)}
+          statusColor="textMuted"
+        >
+          <View style={styles.badge}>
+            <DownloadBadge {...download} />
+          </View>
         </LessonSummary>
       </Touchable>
       <DownloadControl
@@ -68,6 +70,7 @@ export function ReadyLesson({ lesson, onDelete }: ReadyLessonProps): ReactElemen
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   summary: { flex: 1 },
+  badge: { alignItems: "flex-start", marginTop: spacing.xs },
   download: {
     minWidth: sizes.cover + spacing.sm,
     alignItems: "center",

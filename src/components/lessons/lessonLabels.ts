@@ -1,6 +1,5 @@
 import type { LessonRecord } from "@/api/types";
 import { formatCount, formatSeconds } from "@/domain/formatting";
-import type { LessonDownload } from "@/hooks/useDownloads";
 
 const STEP_LABELS = {
   queued: "starting",
@@ -8,34 +7,14 @@ const STEP_LABELS = {
   audio: "recording audio",
 };
 
-const STATUS_LABELS = {
-  none: "Ready",
-  queued: "Waiting",
-  downloading: "Downloading",
-  downloaded: "Downloaded",
-};
-
-const PAUSE_LABELS = {
-  offline: "Needs connection",
-  sessionExpired: "Sign in to download",
-  cellular: "Waiting for Wi-Fi",
-};
-
 export function describeGeneration(lesson: LessonRecord, isOnline: boolean): string {
   const step = isOnline ? STEP_LABELS[lesson.generationStep ?? "queued"] : "you're offline";
   return `Generating · ${step}`;
 }
 
-/** `summary` is "5 words · 6:14 left · Downloaded". A `warning` replaces its last part. */
-export function describeReadyLesson(
-  lesson: LessonRecord,
-  { status, pauseReason }: LessonDownload,
-  isOnline: boolean,
-): { summary: string; warning: string | null } {
-  const blocker = !isOnline && status !== "downloaded" ? "offline" : pauseReason;
-  const parts = [formatCount(lesson.wordIds.length, "word"), describeListening(lesson)];
-  if (!blocker) parts.push(STATUS_LABELS[status]);
-  return { summary: parts.join(" · "), warning: blocker && PAUSE_LABELS[blocker] };
+/** Returns text such as "5 words · 6:14 left". */
+export function describeReadyLesson(lesson: LessonRecord): string {
+  return `${formatCount(lesson.wordIds.length, "word")} · ${describeListening(lesson)}`;
 }
 
 function describeListening({ durationSec, positionSec, completedAt }: LessonRecord): string {
