@@ -36,7 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
