@@ -6,14 +6,17 @@ import { useSessionManager } from "./useServices";
 
 type SignInStatus = "idle" | "pending" | "refused" | "failed";
 
-export function useSignIn(): { status: SignInStatus; signIn(): void } {
+export function useSignIn(onSignedIn?: () => void): { status: SignInStatus; signIn(): void } {
   const sessionManager = useSessionManager();
   const [status, setStatus] = useState<SignInStatus>("idle");
 
   function signIn(): void {
     setStatus("pending");
     sessionManager.signIn().then(
-      (isSignedIn) => setStatus(isSignedIn ? "idle" : "refused"),
+      (isSignedIn) => {
+        setStatus(isSignedIn ? "idle" : "refused");
+        if (isSignedIn) onSignedIn?.();
+      },
       (error: unknown) => {
         logUnexpectedError(error);
         setStatus("failed");

@@ -6,7 +6,8 @@ import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
 import { usePlayback } from "@/hooks/usePlayback";
-import { useServices } from "@/hooks/useServices";
+import { useConnectivity, useServices } from "@/hooks/useServices";
+import { useSignIn } from "@/hooks/useSignIn";
 import type { PlaybackProblem } from "@/services/playback/playbackState";
 import { radii, spacing } from "@/theme/tokens";
 import { createThemedStyles } from "@/theme/useTheme";
@@ -16,7 +17,7 @@ import { CONTROL_FONT_SCALE_LIMIT } from "./playerLayout";
 export const PROBLEM_TITLES: Record<PlaybackProblem, string> = {
   offline: "Needs connection",
   stalled: "The connection is slow",
-  sessionExpired: "Sign in again on Home",
+  sessionExpired: "Sign-in needed",
   unplayable: "Couldn't play this lesson",
 };
 
@@ -29,13 +30,7 @@ export function PlayerNotice(): ReactElement | null {
   const problem = usePlayback((state) => state.problem);
   const finishedWordIds = usePlayback((state) => state.summary?.lesson.wordIds);
 
-  if (problem) {
-    return (
-      <Notice title={PROBLEM_TITLES[problem]} message="Your place is saved.">
-        <Button label="Retry" {...BUTTON_PROPS} onPress={() => playback.controls.play()} />
-      </Notice>
-    );
-  }
+  if (problem) return <ProblemNotice key={problem} problem={problem} />;
   if (!finishedWordIds?.length) return null;
   return (
     <Notice title="Previous lesson finished">
@@ -49,6 +44,23 @@ export function PlayerNotice(): ReactElement | null {
         }}
       />
       <IconButton icon="close" label="Dismiss" onPress={() => playback.dismissSummary()} />
+    </Notice>
+  );
+}
+
+function ProblemNotice({ problem }: { problem: PlaybackProblem }): ReactElement {
+  const { playback } = useServices();
+  const isSessionExpired = useConnectivity((state) => state.isSessionExpired);
+  const retryPlayback = (): void => playback.controls.play();
+  const { status, signIn } = useSignIn(retryPlayback);
+  const message = status === "failed" ? "We couldn't reach Earword." : "Your place is saved.";
+  return (
+    <Notice title={PROBLEM_TITLES[problem]} message={message}>
+      {problem === "sessionExpired" && isSessionExpired ? (
+        <Button label="Sign in" {...BUTTON_PROPS} isBusy={status === "pending"} onPress={signIn} />
+      ) : (
+        <Button label="Retry" {...BUTTON_PROPS} onPress={retryPlayback} />
+      )}
     </Notice>
   );
 }

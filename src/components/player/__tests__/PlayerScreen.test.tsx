@@ -165,6 +165,18 @@ test("offline, the Player says that it needs a connection, and Retry plays", asy
   expect(player.isPlaying).toBe(true);
 });
 
+test("with an expired session, signing in from the Player resumes the lesson", async () => {
+  const { server, player } = await renderHome();
+  server.expiredTokens.add("learner");
+  await press(/^Continue listening/);
+  expect(screen.getByText("Sign-in needed")).toBeOnTheScreen();
+
+  server.expiredTokens.clear();
+  await press("Sign in");
+
+  expect(player).toMatchObject({ isPlaying: true, positionSec: 21 });
+});
+
 test("a lesson that is deleted on the server shows that it is gone", async () => {
   const { adapters, server } = await renderPlayer();
   const learner = server.getLearner("learner");
