@@ -52,8 +52,7 @@ def build_lesson_plan(words: Sequence[LessonWord], target_minutes: int, seed: in
         text = wording.choose_text(variants, count=templates.NUMBER_NAMES[len(words) - 1])
         return ScriptLine(line_type, text, Utterance("narrator", text), pause)
 
-    welcome = templates.WELCOME if len(words) > 1 else templates.SINGLE_WORD_WELCOME
-    opening_lines = [build_line(welcome, "chapter")]
+    opening_lines = [build_line(templates.WELCOME, "chapter")]
     # Naming a known word here would answer the question that opens its chapter.
     if pace is Pace.RELAXED and len(words) > 1 and not any(word.is_known for word in words):
         opening_lines.append(build_line(templates.PREVIEW))

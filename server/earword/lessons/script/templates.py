@@ -11,7 +11,6 @@ WELCOME = (
     "Hello, and welcome. We have {count} words today.",
     "Welcome. {count} words from your list today.",
 )
-SINGLE_WORD_WELCOME = ("Welcome to Earword. Today, just one word.",)
 METHOD = (
     "When I ask a question, try to answer out loud before you hear the answer.",
     "I'll explain each one, then ask you about it later. Answer out loud if you can.",
@@ -178,7 +177,7 @@ DEFINITION_QUESTION = (
 PRACTICE_HEADING = (
     "Now let's practice using them.",
     "Time to mix them up and get you talking.",
-    "You've met them all. Now for some practice.",
+    "You've met today's words. Now for some practice.",
 )
 BUILD_UP = (
     "Let's build a sentence with {word}, starting from the end. Repeat each part.",
@@ -258,6 +257,30 @@ FAREWELL = (
     "That's the lesson. Try to use one of these today.",
     "Good work. Listen out for them this week. You'll start to notice them.",
 )
+
+# Replacements for the variants that imply several words, in a lesson that teaches one.
+SINGLE_WORD_VARIANTS: dict[tuple[str, ...], tuple[str, ...]] = {
+    WELCOME: ("Welcome to Earword. Today, just one word.",),
+    METHOD: (
+        "When I ask a question, try to answer out loud before you hear the answer.",
+        "I'll explain it, then ask you about it. Answer out loud if you can.",
+    ),
+    FIRST_HEADING: ("Let's begin.", "Here it is."),
+    KNOWN_HEADING: ("You've met this one.", "You've heard this one before."),
+    LAPSED_HEADING: (
+        "It's a tricky one.",
+        "This one was easy to forget. Let's learn it well today.",
+    ),
+    INITIAL_QUESTION: ("Today's {kind} starts with the letter {letter}. What is it?",),
+    POSITION_QUESTION: ("What was today's {kind}?",),
+    PRACTICE_HEADING: ("Now let's practice using it.", "Time to get you talking."),
+    QUIZ_HEADING: ("Now, a quiz.", "Let's see what you remember."),
+    FAREWELL: (
+        "Well done. See you next time.",
+        "That's the lesson. Try to use it today.",
+        "Good work. Listen out for it this week. You'll start to notice it.",
+    ),
+}
 
 NUMBER_NAMES = "one two three four five six seven eight nine ten".split()  # noqa: SIM905
 ORDINAL_NAMES = "first second third fourth fifth sixth seventh eighth ninth tenth".split()  # noqa: SIM905

@@ -78,6 +78,7 @@ class WordPlanner:
         say_aloud = teaching.build_say_aloud(builder, spoken_sentence)
         examples = self._build_examples([s for s in self._sentences if s != spoken_sentence])
 
+        required: list[Exercise | None]
         if builder.pace is Pace.SHORT:
             required = [*opening, *examples[:1], recap]
             coverage = [
@@ -107,7 +108,7 @@ class WordPlanner:
 
         return WordPlan(
             word=self._word,
-            required_exercises=required,
+            required_exercises=_filter_exercises(required),
             coverage_exercises=_filter_exercises(coverage),
             practice_exercises=self._build_practice(collocations, dialogue),
             resumption_line=builder.build_narration(templates.RESUMPTION),
@@ -132,7 +133,11 @@ class WordPlanner:
             examples.append(teaching.build_example(self._builder, sentence, previous_example))
         return examples
 
-    def _build_recalls(self) -> list[Exercise]:
+    def _build_recalls(self) -> list[Exercise | None]:
+        if len(self._words) == 1 and not self._gap_sentences:
+            # With one cue and no other word, the three recalls would be consecutive and identical.
+            cue = next(self._order_cues())
+            return [None, None, Exercise(Slot.FINAL_RECALL, self._build_question(cue))]
         slots = (Slot.FIRST_RECALL, Slot.SECOND_RECALL, Slot.FINAL_RECALL)
         return [
             Exercise(slot, self._build_question(cue))

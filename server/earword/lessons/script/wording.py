@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from random import Random
 
 from earword.lessons.script.gaps import contains_headword
+from earword.lessons.script.templates import SINGLE_WORD_VARIANTS
 
 Variants = tuple[str, ...]
 
@@ -23,6 +24,8 @@ class Wording:
         self._rotations: dict[Variants, list[str]] = {}
 
     def choose_text(self, variants: Variants, **values: str) -> str:
+        if len(self._headwords) == 1:
+            variants = SINGLE_WORD_VARIANTS.get(variants, variants)
         if variants not in self._rotations:
             self._rotations[variants] = self._create_rotation(variants)
         rotation = self._rotations[variants]

@@ -1,10 +1,18 @@
+import re
 from uuid import uuid4
 
 import pytest
 
 from earword.lessons.script.title import build_lesson_title
 from earword.lessons.word_lookup import look_up_lesson_words
-from tests.lessons.script.script_factories import build_timed_script
+from tests.lessons.script.script_factories import build_thin_word, build_timed_script
+
+SEVERAL_WORDS_PATTERN = re.compile(
+    r"\b(them|each one, then|one of these|one of today's|first one|first up|came first"
+    r"|start with this|number one|last questions)\b",
+    re.IGNORECASE,
+)
+SEEDS = range(12)
 
 
 @pytest.fixture
@@ -38,6 +46,40 @@ def test_the_welcome_of_a_single_word_is_singular(word):
     script = build_timed_script([word, copy_word(word)], target_minutes=5)
 
     assert "words" not in script.lines[0].text
+
+
+def list_narrator_texts(words, target_minutes):
+    return {
+        line.text
+        for seed in SEEDS
+        for line in build_timed_script(words, target_minutes, seed).lines
+        if line.utterance.speaker == "narrator"
+    }
+
+
+@pytest.mark.parametrize("target_minutes", [5, 10, 15])
+@pytest.mark.parametrize("definition", ["to grow well", "\u4f60\u597d"])
+def test_a_single_word_lesson_implies_no_other_word(word, definition, target_minutes):
+    # "Try them" is correct before collocations, so the word has none.
+    single_word = copy_word(word, definition=definition, collocations=[])
+
+    texts = list_narrator_texts([single_word, copy_word(single_word)], target_minutes)
+
+    assert list(filter(SEVERAL_WORDS_PATTERN.search, texts)) == []
+
+
+def test_a_single_word_without_examples_is_recalled_once():
+    thin_word = build_thin_word("blorp")
+
+    script = build_timed_script([thin_word, copy_word(thin_word)], target_minutes=5)
+
+    assert len(script.get_recall_answers(thin_word)) == 1
+
+
+def test_a_two_word_lesson_does_not_call_them_all(dictionary):
+    texts = list_narrator_texts(look_up_lesson_words(dictionary, ["thrive", "candid"]), 10)
+
+    assert [text for text in texts if "them all" in text] == []
 
 
 def test_the_title_of_a_single_word_is_that_word(word):
