@@ -49,11 +49,21 @@ export async function markWordsRefused(sql: SqlExecutor, wordIds: string[]): Pro
   await setValue(sql, REFUSED_WORDS, [
     ...records.map((record) => {
       const earlierRecord = earlierRecords.find(({ id }) => id === record.id);
-      return { ...record, ...(earlierRecord && mergeLearnerText(record, earlierRecord)) };
+      return earlierRecord ? mergeRefusedRecords(record, earlierRecord) : record;
     }),
     ...earlierRecords.filter((word) => !newIds.has(word.id)),
   ]);
   return records.length;
+}
+
+/** Keeps the learner's text from both. If one word cannot hold it, `record` wins per field. */
+function mergeRefusedRecords(record: WordRecord, earlierRecord: WordRecord): WordRecord {
+  const fields = mergeLearnerText(record, earlierRecord) ?? {
+    note: record.note ?? earlierRecord.note,
+    editedDefinition: record.editedDefinition ?? earlierRecord.editedDefinition,
+    editedExamples: record.editedExamples ?? earlierRecord.editedExamples,
+  };
+  return { ...record, ...fields };
 }
 
 /** Removes from REFUSED_WORDS each word that has since been saved, on any device. */

@@ -1,3 +1,4 @@
+import type { WordFields } from "@/api/types";
 import type { UserServices } from "@/services/userServices";
 import { REFUSED_WORDS } from "@/storage/storedValues";
 import { getValue } from "@/storage/valueRepository";
@@ -42,6 +43,23 @@ test("a word that is refused twice keeps its first note", async () => {
 
   const [record] = await services.database.read((sql) => getValue(sql, REFUSED_WORDS));
   expect(record?.note).toBe("from a meeting");
+});
+
+test("a word that is refused twice with different meanings keeps its first note", async () => {
+  const { adapters, services } = await openFullAccount();
+  async function addEditedWord(fields: WordFields) {
+    adapters.networkMonitor.setState({ isOnline: false });
+    const [wordId] = await addWords(services, "candid");
+    await services.words.updateWord(wordId!, fields);
+    adapters.networkMonitor.setState({ isOnline: true });
+    await advanceTime(0);
+  }
+  await addEditedWord({ editedDefinition: "honest", note: "from a meeting" });
+
+  await addEditedWord({ editedDefinition: "frank" });
+
+  const [record] = await services.database.read((sql) => getValue(sql, REFUSED_WORDS));
+  expect(record).toMatchObject({ editedDefinition: "frank", note: "from a meeting" });
 });
 
 test("a refusal shows a toast", async () => {
