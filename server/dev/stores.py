@@ -21,6 +21,7 @@ class StandInStoreClient:
     """Its subscriptions renew forever."""
 
     store: Store
+    tester_subjects: frozenset[str] = frozenset()
 
     def validate_receipt(self, receipt: str) -> Purchase:
         return self.fetch_purchase(receipt)

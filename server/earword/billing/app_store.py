@@ -12,11 +12,11 @@ from pydantic import AwareDatetime, ValidationError
 from earword.billing.app_store_signature import verify_signed_payload
 from earword.billing.errors import InvalidReceiptError
 from earword.billing.purchases import Purchase
-from earword.billing.settings import AppStoreEnvironment, AppStoreSettings
+from earword.billing.settings import AppStoreSettings
 from earword.billing.store_http import REQUEST_TIMEOUT_SEC, translate_store_errors
 from earword.schemas import CamelModel
 
-BASE_URLS: dict[AppStoreEnvironment, str] = {
+BASE_URLS = {
     "Production": "https://api.storekit.apple.com",
     "Sandbox": "https://api.storekit-sandbox.apple.com",
 }
@@ -39,6 +39,11 @@ class Transaction(CamelModel):
     expires_date: AwareDatetime
     revocation_date: AwareDatetime | None = None
     app_account_token: UUID | None = None
+
+    @property
+    def purchase_id(self) -> str:
+        """Includes the environment, because each one has its own API host and transaction ids."""
+        return f"{self.environment}:{self.original_transaction_id}"
 
 
 class RenewalInfo(CamelModel):
@@ -63,31 +68,29 @@ class StatusResponse(CamelModel):
 
 class AppStoreClient:
     def __init__(self, settings: AppStoreSettings, transport: httpx2.BaseTransport) -> None:
+        self.tester_subjects = settings.store_tester_subjects
         self._settings = settings
         self._private_key = jwt.Key.load(settings.app_store_private_key_path.read_text(), "ES256")
         self._root_certificate = x509.load_der_x509_certificate(
             settings.app_store_root_certificate_path.read_bytes()
         )
-        self._http_client = httpx2.Client(
-            base_url=BASE_URLS[settings.app_store_environment],
-            transport=transport,
-            timeout=REQUEST_TIMEOUT_SEC,
-        )
+        self._http_client = httpx2.Client(transport=transport, timeout=REQUEST_TIMEOUT_SEC)
 
     def validate_receipt(self, receipt: str) -> Purchase:
         # A receipt stays correctly signed after a refund, so only its id is used.
-        return self.fetch_purchase(self._verify_transaction(receipt).original_transaction_id)
+        return self.fetch_purchase(self._verify_transaction(receipt).purchase_id)
 
     def fetch_purchase(self, purchase_id: str) -> Purchase:
+        environment, _, transaction_id = purchase_id.partition(":")
         with translate_store_errors("The App Store"):
             response = self._http_client.get(
-                f"/inApps/v1/subscriptions/{purchase_id}",
+                f"{BASE_URLS[environment]}/inApps/v1/subscriptions/{transaction_id}",
                 headers={"Authorization": f"Bearer {self._create_api_token()}"},
             )
             statuses = StatusResponse.model_validate_json(response.raise_for_status().content)
             for group in statuses.data:
                 for last_transaction in group.last_transactions:
-                    if last_transaction.original_transaction_id == purchase_id:
+                    if last_transaction.original_transaction_id == transaction_id:
                         return self._build_purchase(last_transaction)
         raise InvalidReceiptError("The App Store lists no subscription for the receipt.")
 
@@ -111,11 +114,12 @@ class AppStoreClient:
             )
         return Purchase(
             store="app_store",
-            purchase_id=transaction.original_transaction_id,
+            purchase_id=transaction.purchase_id,
             product_id=transaction.product_id,
             account_id=transaction.app_account_token,
             expires_at=expires_at,
             will_renew=is_active and renewal_info.auto_renew_status,
+            is_test=transaction.environment != "Production",
         )
 
     def _verify_transaction(self, signed_transaction: str) -> Transaction:
@@ -126,9 +130,9 @@ class AppStoreClient:
             raise InvalidReceiptError("The receipt is not a subscription transaction.") from error
         if transaction.bundle_id != self._settings.app_store_bundle_id:
             raise InvalidReceiptError(f"The receipt is for another app: {transaction.bundle_id}.")
-        if transaction.environment != self._settings.app_store_environment:
+        if transaction.environment not in BASE_URLS:
             raise InvalidReceiptError(
-                f"The receipt is from another environment: {transaction.environment}."
+                f"The receipt is from an unknown environment: {transaction.environment}."
             )
         if transaction.product_id not in self._settings.premium_product_ids:
             raise InvalidReceiptError(f"{transaction.product_id} is not a premium product.")

@@ -11,6 +11,11 @@ class StoreNotConfiguredError(ApiError):
     code = "store_not_configured"
 
 
+class NotStoreTesterError(ApiError):
+    status_code = 422
+    code = "not_store_tester"
+
+
 class PurchaseOwnedError(ApiError):
     status_code = 409
     code = "purchase_owned_by_another_account"

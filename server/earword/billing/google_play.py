@@ -58,6 +58,7 @@ class Subscription(CamelModel):
 
 class GooglePlayClient:
     def __init__(self, settings: GooglePlaySettings, transport: httpx2.BaseTransport) -> None:
+        self.tester_subjects = settings.store_tester_subjects
         self._settings = settings
         self._purchases_url = f"{APPLICATIONS_URL}/{settings.google_play_package_name}/purchases"
         account = ServiceAccount.model_validate_json(
@@ -85,9 +86,6 @@ class GooglePlayClient:
             url = f"{self._purchases_url}/subscriptionsv2/tokens/{purchase_id}"
             response = self._http_client.get(url).raise_for_status()
             subscription = Subscription.model_validate_json(response.content)
-        is_test_purchase = subscription.test_purchase is not None
-        if is_test_purchase and not self._settings.google_play_allow_test_purchases:
-            raise InvalidReceiptError("The receipt is for a test purchase.")
         return self._build_purchase(purchase_id, subscription)
 
     def acknowledge_purchase(self, purchase: Purchase) -> None:
@@ -116,4 +114,5 @@ class GooglePlayClient:
                 None if state in UNPAID_STATES else subscription.linked_purchase_token
             ),
             needs_acknowledgement=state in ENTITLED_STATES and not is_acknowledged,
+            is_test=subscription.test_purchase is not None,
         )

@@ -13,7 +13,7 @@ from earword.billing.schemas import Store
 class Purchase:
     store: Store
     purchase_id: str
-    """Constant across renewals: the original transaction id, or the purchase token."""
+    """Constant across renewals: environment and original transaction id, or purchase token."""
     product_id: str
     account_id: UUID | None
     """The user id that the app passed to the store. A purchase made outside the app has none."""
@@ -22,10 +22,16 @@ class Purchase:
     will_renew: bool
     replaced_purchase_id: str | None = None
     needs_acknowledgement: bool = False
+    is_test: bool = False
+    """Made without payment: in the App Store's sandbox, or by a Google Play licence tester."""
 
 
 class StoreClient(Protocol):
     """Each method raises InvalidReceiptError or ServiceUnavailableError."""
+
+    @property
+    def tester_subjects(self) -> frozenset[str]:
+        """The OpenID Connect subjects of the accounts whose test purchases give premium."""
 
     def validate_receipt(self, receipt: str) -> Purchase: ...
 

@@ -48,7 +48,7 @@ def _revalidate_store(session_factory: SessionFactory, store: Store, client: Sto
             logger.error("Revalidation of a %s purchase failed: %s", store, error)
             continue
         with session_factory.begin() as session:
-            update_purchase(session, purchase)
+            update_purchase(session, purchase, client.tester_subjects)
         acknowledge_if_needed(client, purchase)
 
 

@@ -3,7 +3,12 @@ from fastapi import APIRouter
 from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.schemas import Account
 from earword.accounts.service import build_account
-from earword.billing.errors import InvalidReceiptError, PurchaseOwnedError, StoreNotConfiguredError
+from earword.billing.errors import (
+    InvalidReceiptError,
+    NotStoreTesterError,
+    PurchaseOwnedError,
+    StoreNotConfiguredError,
+)
 from earword.billing.revalidation import acknowledge_if_needed
 from earword.billing.schemas import ReceiptRequest
 from earword.billing.service import claim_purchase
@@ -19,7 +24,11 @@ router = APIRouter(tags=["billing"], responses=describe_errors(*AUTHENTICATION_E
 @router.post(
     "/billing/receipts",
     responses=describe_errors(
-        PurchaseOwnedError, InvalidRequestError, InvalidReceiptError, StoreNotConfiguredError
+        PurchaseOwnedError,
+        InvalidRequestError,
+        InvalidReceiptError,
+        NotStoreTesterError,
+        StoreNotConfiguredError,
     ),
 )
 def submit_receipt(body: ReceiptRequest, caller: CurrentCaller, state: State) -> Account:
@@ -30,6 +39,7 @@ def submit_receipt(body: ReceiptRequest, caller: CurrentCaller, state: State) ->
     caller.count_request("receipts", RECEIPTS_PER_MINUTE)
     purchase = client.validate_receipt(body.receipt)
     with state.session_factory.begin() as session:
-        account = build_account(session, claim_purchase(session, caller.user_id, purchase))
+        user = claim_purchase(session, caller.user_id, purchase, client.tester_subjects)
+        account = build_account(session, user)
     acknowledge_if_needed(client, purchase)
     return account

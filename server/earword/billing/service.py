@@ -1,5 +1,6 @@
 """Binds purchases to accounts and derives each account's premium expiry from them."""
 
+from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -8,7 +9,7 @@ from sqlalchemy.orm import Session, aliased
 
 from earword.accounts.models import DeletedUserRow, UserRow
 from earword.accounts.users import require_user, try_lock_user
-from earword.billing.errors import PurchaseOwnedError
+from earword.billing.errors import NotStoreTesterError, PurchaseOwnedError
 from earword.billing.models import PurchaseRow
 from earword.billing.purchases import Purchase
 
@@ -20,18 +21,29 @@ RETRY_INTERVAL = timedelta(minutes=15)
 RECOVERY_PERIOD = timedelta(days=60)
 
 
-def claim_purchase(session: Session, user_id: UUID, purchase: Purchase) -> UserRow:
+def claim_purchase(
+    session: Session, user_id: UUID, purchase: Purchase, tester_subjects: frozenset[str]
+) -> UserRow:
     """Record a purchase that `user_id` submitted, unless it belongs to another account."""
+    if purchase.is_test and not _is_tester(session, user_id, tester_subjects):
+        raise NotStoreTesterError(
+            "The purchase is a test, and the account is not in EARWORD_STORE_TESTER_SUBJECTS."
+        )
     row = _lock_purchase(session, purchase)
     if purchase.account_id != user_id and _belongs_to_another_user(session, user_id, purchase, row):
         raise PurchaseOwnedError("The purchase belongs to another account.")
     return require_user(_save_purchase(session, user_id, purchase, row))
 
 
-def update_purchase(session: Session, purchase: Purchase) -> None:
+def update_purchase(session: Session, purchase: Purchase, tester_subjects: frozenset[str]) -> None:
     """Record the store's current state of a purchase, unless its account was deleted since."""
-    if row := _lock_purchase(session, purchase):
-        _save_purchase(session, row.user_id, purchase, row)
+    row = _lock_purchase(session, purchase)
+    if row is None:
+        return
+    if purchase.is_test and not _is_tester(session, row.user_id, tester_subjects):
+        expires_at = min(purchase.expires_at, row.premium_expires_at, datetime.now(UTC))
+        purchase = replace(purchase, expires_at=expires_at, will_renew=False)
+    _save_purchase(session, row.user_id, purchase, row)
 
 
 def get_next_check_time(expires_at: datetime, now: datetime) -> datetime | None:
@@ -40,6 +52,10 @@ def get_next_check_time(expires_at: datetime, now: datetime) -> datetime | None:
     if now < expires_at:
         return min(now + CHECK_INTERVAL, expires_at)
     return now + (RETRY_INTERVAL if now < expires_at + RENEWAL_MARGIN else CHECK_INTERVAL)
+
+
+def _is_tester(session: Session, user_id: UUID, tester_subjects: frozenset[str]) -> bool:
+    return session.scalar(select(UserRow.auth_subject).filter_by(id=user_id)) in tester_subjects
 
 
 def _lock_purchase(session: Session, purchase: Purchase) -> PurchaseRow | None:

@@ -1,13 +1,9 @@
 """Store credentials, read from the environment. docs/purchases.md describes each one."""
 
-from typing import Literal
-
 from pydantic import Field, FilePath
 
 from earword.billing.schemas import Store
 from earword.settings import EnvironmentSettings
-
-AppStoreEnvironment = Literal["Production", "Sandbox"]
 
 
 class BillingSettings(EnvironmentSettings):
@@ -16,11 +12,11 @@ class BillingSettings(EnvironmentSettings):
 
 class StoreSettings(EnvironmentSettings):
     premium_product_ids: set[str] = Field(min_length=1)
+    store_tester_subjects: frozenset[str] = frozenset()
 
 
 class AppStoreSettings(StoreSettings):
     app_store_bundle_id: str
-    app_store_environment: AppStoreEnvironment = "Production"
     app_store_root_certificate_path: FilePath
     app_store_issuer_id: str
     app_store_key_id: str
@@ -30,4 +26,3 @@ class AppStoreSettings(StoreSettings):
 class GooglePlaySettings(StoreSettings):
     google_play_package_name: str
     google_play_service_account_path: FilePath
-    google_play_allow_test_purchases: bool = False

@@ -17,6 +17,7 @@ from earword.billing.settings import AppStoreSettings
 LEAF_OID = "1.2.840.113635.100.6.11.1"
 INTERMEDIATE_OID = "1.2.840.113635.100.6.2.1"
 BUNDLE_ID = "com.example.earword"
+HOSTS = {"Production": "api.storekit.apple.com", "Sandbox": "api.storekit-sandbox.apple.com"}
 NOW = datetime.now(UTC).replace(microsecond=0)
 
 
@@ -98,7 +99,8 @@ class FakeAppStore:
             token, jwt.Key.load(self.api_key.public_key(), "ES256"), audience="appstoreconnect-v1"
         )
         assert (claims["iss"], claims["bid"]) == ("issuer", BUNDLE_ID)
-        if request.url.path != "/inApps/v1/subscriptions/1000":
+        expected_host = HOSTS[self.transaction["environment"]]
+        if request.url != f"https://{expected_host}/inApps/v1/subscriptions/1000":
             return httpx2.Response(404)
         last_transaction = {
             "originalTransactionId": "1000",

@@ -33,12 +33,41 @@ def test_active_subscription_becomes_a_purchase(store, store_client):
 
     assert store_client.validate_receipt(store.create_receipt()) == Purchase(
         store="app_store",
-        purchase_id="1000",
+        purchase_id="Production:1000",
         product_id="premium.monthly",
         account_id=account_id,
         expires_at=NOW + timedelta(days=30),
         will_renew=True,
     )
+
+
+def test_sandbox_receipt_becomes_a_test_purchase(store, store_client):
+    store.transaction["environment"] = "Sandbox"
+
+    assert store_client.validate_receipt(store.create_receipt()).is_test
+
+
+@pytest.mark.parametrize("environment", ["Production", "Sandbox"])
+def test_purchase_is_fetched_again_from_its_environment(store, store_client, environment):
+    store.transaction["environment"] = environment
+    purchase = store_client.validate_receipt(store.create_receipt())
+
+    assert store_client.fetch_purchase(purchase.purchase_id) == purchase
+
+
+def test_sandbox_receipt_does_not_match_a_production_purchase_with_its_id(store, store_client):
+    with pytest.raises(InvalidReceiptError):
+        store_client.validate_receipt(store.create_receipt(environment="Sandbox"))
+
+
+def test_no_account_is_a_tester_by_default(store_client):
+    assert store_client.tester_subjects == set()
+
+
+def test_tester_subjects_come_from_the_environment(store, tmp_path, monkeypatch):
+    monkeypatch.setenv("EARWORD_STORE_TESTER_SUBJECTS", '["reviewer"]')
+
+    assert store.create_client(tmp_path).tester_subjects == {"reviewer"}
 
 
 def test_receipt_of_an_earlier_period_gives_the_renewed_expiry(store, store_client):
@@ -62,20 +91,20 @@ def test_grace_period_extends_the_expiry(store, store_client):
     store.transaction["expiresDate"] = to_milliseconds(NOW - timedelta(days=1))
     store.renewal_info["gracePeriodExpiresDate"] = to_milliseconds(NOW + timedelta(days=15))
 
-    assert store_client.fetch_purchase("1000").expires_at == NOW + timedelta(days=15)
+    assert store_client.fetch_purchase("Production:1000").expires_at == NOW + timedelta(days=15)
 
 
 def test_cancelled_subscription_will_not_renew(store, store_client):
     store.renewal_info["autoRenewStatus"] = 0
 
-    assert not store_client.fetch_purchase("1000").will_renew
+    assert not store_client.fetch_purchase("Production:1000").will_renew
 
 
 @pytest.mark.parametrize(
     "fields",
     [
         {"bundleId": "com.example.other"},
-        {"environment": "Sandbox"},
+        {"environment": "Xcode"},
         {"productId": "coins"},
         {"expiresDate": None},
         {"originalTransactionId": "2000"},

@@ -12,7 +12,7 @@ from earword.billing.revalidation import revalidate_due_purchases
 from earword.billing.service import get_next_check_time
 from earword.errors import ServiceUnavailableError
 from earword.worker import WorkerAdapters, create_worker_app
-from tests.factories import update_rows
+from tests.factories import sign_in, update_rows
 
 NOW = datetime.now(UTC)
 PAST = NOW - timedelta(minutes=1)
@@ -21,6 +21,7 @@ PAST = NOW - timedelta(minutes=1)
 class FakeStoreClient:
     def __init__(self):
         self.purchases = {}
+        self.tester_subjects = frozenset()
         self.is_available = True
         self.can_acknowledge = True
 
@@ -150,6 +151,57 @@ def test_replaced_purchase_gives_no_premium_when_replayed(learner, other_learner
     submit_receipt(learner, "old")
 
     assert (entitlement_before_replay, get_entitlement(learner)) == ("free", "free")
+
+
+def test_test_purchase_gives_a_tester_premium(learner, store):
+    store.tester_subjects = {"ana"}
+    store.add_purchase(is_test=True)
+
+    assert submit_receipt(learner).json()["user"]["entitlement"] == "premium"
+
+
+def test_test_purchase_of_an_unlisted_account_returns_422(other_learner, store):
+    store.tester_subjects = {"ana"}
+    store.add_purchase(account_id=other_learner.id, is_test=True)
+
+    response = submit_receipt(other_learner)
+
+    assert (response.status_code, response.json()["code"]) == (422, "not_store_tester")
+    assert get_entitlement(other_learner) == "free"
+
+
+def test_unlisted_account_cannot_restore_the_purchase_of_a_deleted_tester(
+    learner, other_learner, store
+):
+    store.tester_subjects = {"ana"}
+    store.add_purchase(account_id=learner.id, is_test=True)
+    learner.delete("/account")
+
+    assert submit_receipt(other_learner).status_code == 422
+
+
+def test_tester_stays_listed_after_deleting_the_account(client, learner, store):
+    store.tester_subjects = {"ana"}
+    store.add_purchase(account_id=learner.id, is_test=True)
+    learner.delete("/account")
+
+    assert submit_receipt(sign_in(client, "ana")).json()["user"]["entitlement"] == "premium"
+
+
+@pytest.mark.parametrize(
+    ("tester_subjects", "expected_entitlement"), [({"ana"}, "premium"), (set(), "free")]
+)
+def test_revalidation_keeps_a_test_purchase_only_while_its_account_is_listed(
+    learner, store, revalidate_all, tester_subjects, expected_entitlement
+):
+    store.tester_subjects = {"ana"}
+    store.add_purchase(is_test=True)
+    submit_receipt(learner).raise_for_status()
+    store.tester_subjects = tester_subjects
+
+    revalidate_all()
+
+    assert get_entitlement(learner) == expected_entitlement
 
 
 def test_premium_continues_while_a_renewal_is_not_yet_seen(learner, store):
