@@ -85,4 +85,14 @@ describe("with automatic play", () => {
 
     expect(getState().phase).toBe("finished");
   });
+
+  test("a sleep timer that expires as the lesson ends stops playback", async () => {
+    const { playback, controls, getState } = await startFirstOfTwoLessons();
+    playback.sleepTimer.set({ durationMinutes: 1 });
+    controls.seek(40);
+
+    await advanceTime(61_000);
+
+    expect(getState().phase).toBe("finished");
+  });
 });
