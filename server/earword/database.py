@@ -110,11 +110,13 @@ def set_idle_transaction_timeout(connection: psycopg.Connection, *_pool_state: o
     connection.commit()
 
 
-def report_timeout_as_outage(context: ExceptionContext) -> None:
-    """psycopg classes the idle timeout as an internal error, which callers would not retry."""
+def translate_idle_timeout_error(context: ExceptionContext) -> None:
+    """Raise OperationalError for psycopg's InternalError, which callers would not retry."""
     error = context.original_exception
     if isinstance(error, psycopg.errors.IdleInTransactionSessionTimeout):
-        raise OperationalError(context.statement, None, error)
+        raise OperationalError(
+            context.statement, None, error, connection_invalidated=context.is_disconnect
+        )
 
 
 def reject_closed_connection(connection: psycopg.Connection, *_pool_state: object) -> None:
@@ -147,7 +149,7 @@ def create_database_engine(settings: DatabaseSettings, *, autocommit: bool = Fal
     )
     event.listen(engine, "connect", set_idle_transaction_timeout)
     event.listen(engine, "checkout", reject_closed_connection)
-    event.listen(engine, "handle_error", report_timeout_as_outage)
+    event.listen(engine, "handle_error", translate_idle_timeout_error)
     return engine
 
 

@@ -3,6 +3,7 @@ from pathlib import Path
 import pytest
 from alembic import command
 from alembic.config import Config
+from sqlalchemy import select
 
 from earword import database
 from earword.accounts.users import lock_user
@@ -42,25 +43,34 @@ def test_websocket_signals_a_change_made_before_the_listener_reconnects(learner,
         assert websocket.receive_json() == {"type": "pull"}
 
 
-def test_stalled_process_loses_the_lock_of_an_account(learner, settings, monkeypatch):
-    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT_MS", 200)
+@pytest.fixture
+def stalled_session(learner, settings, monkeypatch):
+    """A session that holds the lock of `learner` and has a short idle transaction timeout."""
+    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT_MS", 500)
     engine = database.create_database_engine(settings)
-    stalled_session = database.create_session_factory(engine)()
-    lock_user(stalled_session, learner.id)
+    session = database.create_session_factory(engine)()
+    lock_user(session, learner.id)
+    yield session
+    session.invalidate()
+    engine.dispose()
 
+
+def test_stalled_process_loses_the_lock_of_an_account(learner, stalled_session):
     (result,) = learner.push(learner.build_add_word("candid"))
 
-    stalled_session.invalidate()
     assert result["status"] == "applied"
 
 
-def test_stalled_process_sees_its_timeout_as_an_outage(learner, settings, monkeypatch):
-    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT_MS", 200)
-    engine = database.create_database_engine(settings)
-    with database.create_session_factory(engine)() as stalled_session:
-        lock_user(stalled_session, learner.id)
-        # The push waits for the lock, so it returns only after the timeout.
-        learner.push(learner.build_add_word("candid"))
+@pytest.mark.parametrize(
+    "use_session",
+    [lambda session: session.execute(select(1)), lambda session: session.commit()],
+    ids=["statement", "commit"],
+)
+def test_idle_transaction_timeout_is_raised_as_a_disconnect(learner, stalled_session, use_session):
+    # The push waits for the lock, so it returns only after the timeout.
+    learner.push(learner.build_add_word("candid"))
 
-        with pytest.raises(database.DATABASE_UNAVAILABLE_ERRORS):
-            lock_user(stalled_session, learner.id)
+    with pytest.raises(database.DATABASE_UNAVAILABLE_ERRORS) as raised:
+        use_session(stalled_session)
+
+    assert raised.value.connection_invalidated
