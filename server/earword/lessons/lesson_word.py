@@ -1,3 +1,4 @@
+from collections import defaultdict
 from collections.abc import Sequence
 from typing import Literal
 from uuid import UUID
@@ -21,6 +22,7 @@ class LessonWord(CamelModel):
     part_of_speech: PartOfSpeech | None = None
     definition: str
     examples: list[str] = Field(default=[])
+    has_edited_examples: bool = False
     collocations: list[str] = Field(default=[])
     usage_note: str | None = None
     dialogue: list[str] = Field(default=[])
@@ -39,9 +41,20 @@ class LessonWord(CamelModel):
         return self.stage != "new" and not self.is_lapsed
 
 
-def remove_duplicate_words(words: Sequence[LessonWord]) -> list[LessonWord]:
-    """Keep the first of the words that share a headword and a definition: "thrive", "thrives"."""
-    words_by_meaning: dict[tuple[str, str], LessonWord] = {}
+def merge_duplicate_words(words: Sequence[LessonWord]) -> list[LessonWord]:
+    """Merge the words that share a headword and a definition: "thrive", "thrives"."""
+    words_by_meaning: dict[tuple[str, str], list[LessonWord]] = defaultdict(list)
     for word in words:
-        words_by_meaning.setdefault((word.headword, word.definition), word)
-    return list(words_by_meaning.values())
+        words_by_meaning[word.headword, word.definition].append(word)
+    return [_merge_words(duplicates) for duplicates in words_by_meaning.values()]
+
+
+def _merge_words(duplicates: list[LessonWord]) -> LessonWord:
+    """Return the first word, with the edited examples of all `duplicates` if any has them."""
+    edited_words = [word for word in duplicates if word.has_edited_examples]
+    if not edited_words:
+        return duplicates[0]
+    examples = dict.fromkeys(example for word in edited_words for example in word.examples)
+    return duplicates[0].model_copy(
+        update={"examples": list(examples), "has_edited_examples": True}
+    )

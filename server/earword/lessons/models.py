@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from earword.accounts.models import OwnerId, Revision
 from earword.database import Base, PydanticJson
-from earword.lessons.lesson_word import LessonWord, remove_duplicate_words
+from earword.lessons.lesson_word import LessonWord, merge_duplicate_words
 from earword.lessons.schemas import GenerationStep, LessonStatus, LessonWordSummary
 from earword.lessons.transcript import LessonLine
 
@@ -55,7 +55,7 @@ class LessonRow(Base):
     @property
     def words(self) -> list[LessonWordSummary]:
         """The words that are taught; `word_ids` also has their duplicates."""
-        return LessonWordSummary.from_rows(remove_duplicate_words(self.word_snapshots))
+        return LessonWordSummary.from_rows(merge_duplicate_words(self.word_snapshots))
 
     def end_generation(self, status: LessonStatus, error_code: str | None = None) -> None:
         self.status = status

@@ -19,7 +19,7 @@ def build_word_snapshot(word: WordRow, progress: WordProgress | None) -> LessonW
     if word.edited_definition:
         fields["definition"] = word.edited_definition
     if word.edited_examples is not None:
-        fields["examples"] = word.edited_examples
+        fields.update(examples=word.edited_examples, has_edited_examples=True)
     if word.is_deleted or "definition" not in fields:
         return None
     if progress:

@@ -79,6 +79,15 @@ def test_lesson_teaches_edits_and_progress_as_they_were_when_requested(
     assert (word.stage, word.lapses) == ("learning", 2)
 
 
+def test_lesson_marks_only_the_examples_that_the_learner_edited(learner, generator, renderer):
+    word_id = learner.add_ready_words()[1]
+    learner.update_word(word_id, editedExamples=["Be candid."])
+
+    generator.generate_lesson(learner.id, learner.create_lesson())
+
+    assert [str(word.word_id) for word in renderer.words if word.has_edited_examples] == [word_id]
+
+
 def test_lesson_teaches_the_chosen_sense_of_the_headword(learner, generator, renderer):
     (word,) = learner.enrich(learner.add_word("leveraging", senseIndex=1))
     request = build_lesson_request([word["id"], *learner.add_ready_words(["candid", "thrive"])])

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from random import Random
 
-from earword.lessons.lesson_word import LessonWord, remove_duplicate_words
+from earword.lessons.lesson_word import LessonWord, merge_duplicate_words
 from earword.lessons.script import templates
 from earword.lessons.script.line_builder import LineBuilder
 from earword.lessons.script.lines import Pause, ScriptLine
@@ -33,7 +33,7 @@ class LessonPlan:
 
 
 def build_lesson_plan(words: Sequence[LessonWord], target_minutes: int, seed: int) -> LessonPlan:
-    words = remove_duplicate_words(words)
+    words = merge_duplicate_words(words)
     random = Random(seed)
     pace = choose_pace(len(words), target_minutes)
     wording = Wording(random, [word.headword for word in words], is_concise=pace < Pace.RELAXED)

@@ -1,6 +1,6 @@
 from collections.abc import Sequence
 
-from earword.lessons.lesson_word import LessonWord, remove_duplicate_words
+from earword.lessons.lesson_word import LessonWord, merge_duplicate_words
 from earword.lessons.script.wording import capitalize_first
 
 # About what one line of the player's header and of a lesson's row can show.
@@ -10,7 +10,7 @@ MAX_NAMED_WORD_COUNT = 2
 
 def build_lesson_title(words: Sequence[LessonWord]) -> str:
     """Return "Candid, blunt and thrive", "Resilient, candid and 3 more" or "Put off and 4 more"."""
-    headwords = [word.headword for word in remove_duplicate_words(words)]
+    headwords = [word.headword for word in merge_duplicate_words(words)]
     candidates = [
         _join_names([*headwords[:named_count], f"{len(headwords) - named_count} more"])
         for named_count in range(MAX_NAMED_WORD_COUNT, 0, -1)

@@ -42,6 +42,24 @@ def test_each_meaning_of_a_headword_has_its_own_chapter(word):
     assert get_chapter_word_ids(script) == [word.word_id, other_word.word_id]
 
 
+def test_the_edited_examples_of_a_later_form_replace_the_dictionary_examples(word):
+    edited_word = copy_word(word, examples=["My cactus thrives."], has_edited_examples=True)
+
+    script = build_timed_script([word, edited_word], target_minutes=5)
+
+    examples = [*word.examples, *edited_word.examples]
+    assert [text for text in examples if text in script.text] == edited_word.examples
+
+
+def test_the_edited_examples_of_every_form_are_spoken(word):
+    examples = ["My cactus thrives.", "Our team thrived."]
+    words = [copy_word(word, examples=[text], has_edited_examples=True) for text in examples]
+
+    script = build_timed_script(words, target_minutes=5)
+
+    assert [text for text in examples if text in script.text] == examples
+
+
 def test_the_welcome_of_a_single_word_is_singular(word):
     script = build_timed_script([word, copy_word(word)], target_minutes=5)
 
