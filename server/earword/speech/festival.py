@@ -9,7 +9,6 @@ from pathlib import Path
 
 import numpy as np
 
-from earword.dictionary.validation import MAX_HEADWORD_TOKEN_COUNT
 from earword.speech.engine import SLOW_SPEECH_RATE, EngineRequest, run_program
 from earword.speech.phonemes import (
     Lexicon,
@@ -29,6 +28,8 @@ LABEL_TICKS_PER_SEC = 10_000_000
 # Each phone moves this far towards the typical duration, so that none is too short to hear.
 DURATION_SMOOTHING_RATIO = 0.4
 TYPICAL_PHONE_SEC = 0.085
+# A line of at most this many tokens is a word or a phrase, not a sentence.
+MAX_SHORT_LINE_TOKEN_COUNT = 4
 
 
 class FestivalEngine:
@@ -48,7 +49,7 @@ def retime_labels(labels: str, request: EngineRequest) -> str:
     rate = SLOW_SPEECH_RATE if request.is_slow else 1
     # A learner repeats these lines, so their long vowels stay long.
     is_emphasized = (
-        request.is_slow or len(request.sanitized_text.split()) <= MAX_HEADWORD_TOKEN_COUNT
+        request.is_slow or len(request.sanitized_text.split()) <= MAX_SHORT_LINE_TOKEN_COUNT
     )
     lines = []
     start_tick = 0

@@ -26,6 +26,18 @@ def test_a_word_on_its_own_keeps_its_long_vowel():
     assert measure_retimed_phone("ow", 0.25, request) == pytest.approx(0.25)
 
 
+def test_a_four_token_phrase_keeps_its_long_vowel():
+    request = EngineRequest("A blessing in disguise.", is_slow=False)
+
+    assert measure_retimed_phone("ay", 0.25, request) == pytest.approx(0.25)
+
+
+def test_a_five_token_sentence_shortens_its_long_vowel():
+    request = EngineRequest("I owe you ten dollars.", is_slow=False)
+
+    assert measure_retimed_phone("ow", 0.25, request) < 0.2
+
+
 def test_a_pause_keeps_its_duration():
     assert measure_retimed_phone("pau", 0.2) == pytest.approx(0.2)
 
