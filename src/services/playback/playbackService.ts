@@ -150,7 +150,12 @@ export class PlaybackService implements BackgroundService {
     const summary = { lesson, nextLesson: null };
     this.store.setState({ phase: "finished", isPlaying: false, problem: null, summary });
     const isSleepDue = this.sleepTimer.consumeEndOfLesson();
-    await this.lessons.completeLesson(lesson.id);
+    try {
+      await this.lessons.completeLesson(lesson.id);
+    } catch (error) {
+      if (generation === this.generation) this.loader.unload();
+      throw error;
+    }
     const nextLesson = await this.sources.findNextLesson();
     const settings = await this.context.database.read((sql) => getValue(sql, SETTINGS));
     if (generation !== this.generation) return;

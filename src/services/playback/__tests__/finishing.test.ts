@@ -51,6 +51,17 @@ test("the summary offers the next unplayed lesson without starting it", async ()
   expect(player.isPlaying).toBe(false);
 });
 
+test("a lesson that finishes on a full disk leaves the lock screen", async () => {
+  const { adapters, services, player } = await startListening();
+  const errorLog = jest.spyOn(console, "error").mockImplementation(() => {});
+  adapters.sqlDriver.setReadOnly(true);
+
+  await playToEnd(services);
+
+  expect(player.lockScreen).toBeNull();
+  errorLog.mockRestore();
+});
+
 describe("with automatic play", () => {
   async function startFirstOfTwoLessons() {
     const listening = await startListening();
