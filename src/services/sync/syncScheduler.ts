@@ -7,7 +7,7 @@ import type { Synchronizer } from "./synchronizer";
 const LOCAL_CHANGE_DELAY_MS = 1000;
 const POLL_INTERVAL_MS = 60_000;
 
-/** Syncs at launch, after local changes, on reconnecting or foregrounding, and once a minute. */
+/** Syncs at launch, after local changes, on a reconnect or lifecycle change, and once a minute. */
 export class SyncScheduler implements BackgroundService {
   private readonly task = new BackgroundTask(() => this.run());
   private subscriptions: Unsubscribe[] = [];
@@ -21,7 +21,10 @@ export class SyncScheduler implements BackgroundService {
     const { connectivity, database } = this.context;
     this.subscriptions = [
       connectivity.onReconnect(() => this.requestSync()),
-      connectivity.onForeground(() => this.requestSync()),
+      // Entering the background counts too, because Android then holds a delayed request.
+      connectivity.store.subscribe((state, previousState) => {
+        if (state.isForeground !== previousState.isForeground) this.requestSync();
+      }),
       database.subscribe((scopes) => {
         if (!scopes.includes("outbox")) return;
         // Android runs no timers in the background.
