@@ -127,9 +127,10 @@ export class PlaybackService implements BackgroundService {
   }
 
   private handleAudioEvent(event: AudioEvent): void {
-    const { phase } = this.store.getState();
+    const { isPlaying, phase } = this.store.getState();
     if (event.type === "failed") {
-      if (phase === "ready") this.positionSaver.save();
+      // A paused position is saved already, and a new listenedAt would override another device's.
+      if (phase === "ready" && isPlaying) this.positionSaver.save();
       this.loader.handleFailure();
     } else if (event.type === "loaded") {
       if (this.loader.handleLoaded() && this.store.getState().isPlaying) this.controls.play();

@@ -61,6 +61,22 @@ test("a failure saves the position", async () => {
   expect(await getSavedPositionSec()).toBe(8);
 });
 
+test("a failure while paused keeps a later position from another device", async () => {
+  const { controls, services, server, player, lessonId, getSavedPositionSec } =
+    await startListening();
+  controls.pause();
+  await advanceTime(1000);
+  const otherServices = (await openSession(createFakeAdapters(server))).services;
+  await otherServices.lessons.savePosition(lessonId, 42);
+  await otherServices.synchronizer.synchronize();
+  await advanceTime(1000);
+
+  player.fail();
+  await services.synchronizer.synchronize();
+
+  expect(await getSavedPositionSec()).toBe(42);
+});
+
 test("a stall is reported and keeps the position", async () => {
   const { player, getState } = await startListening();
   await advanceTime(7000);
