@@ -135,7 +135,8 @@ export class PlaybackService implements BackgroundService {
     } else if (event.type === "loaded") {
       if (this.loader.handleLoaded() && this.store.getState().isPlaying) this.controls.play();
     } else if (phase !== "ready") {
-      return;
+      // The lock screen can start the previous source until its replacement is in the player.
+      if (event.type === "playing") this.context.adapters.lessonPlayer.pause();
     } else if ("positionSec" in event) {
       this.controls.applyStatus(event.type, event.positionSec);
     } else {

@@ -1,4 +1,5 @@
 import { createFakeAdapters } from "@test/fakes/fakeAdapters";
+import { holdNextResponse } from "@test/heldRequests";
 import { createLongLesson, getStoredLesson, startListening } from "@test/listening";
 import { advanceTime, openSession } from "@test/session";
 
@@ -52,6 +53,19 @@ describe("the lock screen", () => {
     await advanceTime(0);
 
     expect(await getSavedPositionSec()).toBe(42);
+  });
+
+  test("its Play does not resume the previous lesson while another one loads", async () => {
+    const { adapters, services, playback, player } = await startListening();
+    const otherLessonId = await createLongLesson(services);
+    holdNextResponse(adapters, `/lessons/${otherLessonId}`);
+    playback.playLesson(otherLessonId);
+    await advanceTime(0);
+
+    player.play();
+    await advanceTime(1000);
+
+    expect(player.isPlaying).toBe(false);
   });
 
   test("is cleared on sign-out", async () => {
