@@ -1,6 +1,6 @@
 import type { SqlExecutor } from "@/platform/adapters";
 
-/** Append only after a release: `PRAGMA user_version` counts the scripts that have run. */
+/** Never edit a released script. Append one: `PRAGMA user_version` counts those that have run. */
 const MIGRATION_SCRIPTS = [
   `
   CREATE TABLE words (

@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { File } from "expo-file-system";
+import { File, Paths } from "expo-file-system";
 
 import { fileStore } from "../fileStore";
 
@@ -55,6 +55,13 @@ test("the checksum is lowercase hexadecimal SHA-256", async () => {
 
   const expectedSha256 = createHash("sha256").update("audio").digest("hex");
   expect(await directory.computeSha256("a.m4a")).toBe(expectedSha256);
+});
+
+test("a file that release 1.0.0 downloaded is found", async () => {
+  const file = new File(Paths.document, "downloads-user-1", "a.m4a");
+  file.create({ intermediates: true });
+
+  expect(await directory.getPlayableUri("a.m4a")).toBe(file.uri);
 });
 
 test("another learner's directory does not contain the file", async () => {
