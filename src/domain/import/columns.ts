@@ -1,5 +1,11 @@
 import { hasNonLatinLetter, isGrammarLabel, isWord, splitEntry } from "./entryText";
-import { getLabelRole, isWordRole, type LabelRole, mentionsEnglish } from "./labels";
+import {
+  getLabelRole,
+  isWordRole,
+  type LabelRole,
+  mentionsEnglish,
+  isOtherLanguageLabel,
+} from "./labels";
 import { getForeignRatio, getKnownRatio, lacksEnglishWords, MIN_KNOWN_RATIO } from "./language";
 import { getMatchRatio, MAX_COLUMN_COUNT, SAMPLE_SIZE } from "./sampling";
 import type { Table, TableRow } from "./types";
@@ -51,8 +57,10 @@ function findWordColumnIndex(table: TableContent): number {
     return labelledIndex;
   }
 
+  const isExcluded = (index: number): boolean =>
+    roles[index] === "metadata" || isOtherLanguageLabel(table.header[index] ?? "");
   const columns = getColumnIndexes(table).map((index) =>
-    roles[index] === "metadata" ? [] : getDistinctWords(sampleColumn(table, index)),
+    isExcluded(index) ? [] : getDistinctWords(sampleColumn(table, index)),
   );
   const scores = columns.map(scoreWordColumn);
   const minScore = Math.max(0, ...scores) * EARLIER_COLUMN_RATIO;

@@ -11,13 +11,16 @@ interface EntryText {
 /** The meaning must start within this many characters, which bounds the cost of a long line. */
 const MAX_HEAD_LENGTH = 160;
 
-/** The first group captures a number or a letter; other markers are bullets. */
+/** The first group captures a number, a keycap emoji or a letter; other markers are bullets. */
 export const LIST_MARKER =
-  /^(?:(\(?\d{1,6}(?:\.\d{1,3})*(?:[.):、]| ?[-–] |\s)|\(?[a-z]\)|[a-z]\.\s)|[-*+–—>]\s|[•◦▪‣·●○■□☐☑✓✔➤→\uf0b7])\s*(?:\[[ xX]\]\s*)?/;
+  /^(?:(\(?\d{1,6}(?:\.\d{1,3})*(?:[.):、]|\ufe0f?\u20e3| ?[-–] |\s)|\(?[a-z]\)|[a-z]\.\s)|[-*+–—>]\s|[•◦▪‣·●○■□☐☑✓✔➤→\uf0b7])\s*(?:\[[ xX]\]\s*)?/;
 
-/** Punctuation, aligned spaces, a part of speech, or a change from Latin letters to another script. */
+/**
+ * Punctuation, aligned spaces, a part of speech, or a change from Latin letters to another script.
+ * A URL's colon is not a separator. "≠" stays in the meaning, which it negates.
+ */
 const MEANING_SEPARATOR =
-  /\s*(?:=>|-+>|[→⇒=|\t\n：—]|::?)\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:\s(?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
+  /\s*(?:=>|-+>|[→⇒=|\t\n：—]|::?(?!\/\/)|(?=≠))\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:\s(?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
 
 const PART_OF_SPEECH =
   "(?:n|v|vt|vi|adj|adv|prep|conj|pron|det|phr|phr\\.? ?v|noun|verb|adjective|adverb|preposition|conjunction|pronoun|phrasal verb|idiom|phrase)";

@@ -82,7 +82,7 @@ export function extractWords(file: WordFile, columnIndex: number | null = null):
 
 /** True for "Total: 40 words", and false for "total: complete". */
 function isTotalRow(word: string, row: TableRow): boolean {
-  return word === "Total" && /^total \d+(?: \w+)?$/i.test(getFilledCells(row).join(" "));
+  return word === "Total" && /^total \d[\d., ]*(?: \w+)?$/i.test(getFilledCells(row).join(" "));
 }
 
 function findLargestTable({ tables }: WordFile): Table | undefined {

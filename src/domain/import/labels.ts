@@ -6,6 +6,13 @@ export type LabelRole = "english" | "word" | "side" | "meaning" | "metadata";
 
 const MAX_LABEL_LENGTH = 40;
 
+const OTHER_LANGUAGE_LABELS = `spanish, espanol, french, francais, german, deutsch, italian,
+  italiano, portuguese, portugues, polish, polski, dutch, nederlands, turkish, turkce, russian,
+  русский, ukrainian, arabic, persian, hindi, chinese, 中文, japanese, 日本語, korean, 한국어,
+  vietnamese, tieng viet, indonesian, thai, czech, swedish, es, fr, de, pt, pl, ru, tr, zh, ja, ko,
+  vi`;
+const OTHER_LANGUAGES = new Set(OTHER_LANGUAGE_LABELS.split(",").map(foldForSearch));
+
 const LABELS_BY_ROLE: Record<LabelRole, string> = {
   english: `english, en, eng, ingles, anglais, englisch, inglese, angielski, engels, engelska,
     ingilizce, angol, anglicky, engleza, inggris, bahasa inggris, tieng anh, английский,
@@ -22,11 +29,7 @@ const LABELS_BY_ROLE: Record<LabelRole, string> = {
     signification, bedeutung, ubersetzung, significato, traduzione, znaczenie, tłumaczenie,
     betekenis, vertaling, oversattning, preklad, vyznam, jelentes, traducere, anlam, anlamı,
     ceviri, arti, nghia, перевод, значение, переклад, значення, μετάφραση, المعنى, معنى, الترجمة,
-    معنی, תרגום, अर्थ, ความหมาย, 释义, 翻译, 意思, 意味, 뜻, 의미, spanish, espanol, french, francais,
-    german, deutsch, italian, italiano, portuguese, portugues, polish, polski, dutch, nederlands,
-    turkish, turkce, russian, русский, ukrainian, arabic, persian, hindi, chinese, 中文, japanese,
-    日本語, korean, 한국어, vietnamese, tieng viet, indonesian, thai, czech, swedish, es, fr, de,
-    pt, pl, ru, tr, zh, ja, ko, vi`,
+    معنی, תרגום, अर्थ, ความหมาย, 释义, 翻译, 意思, 意味, 뜻, 의미, ${OTHER_LANGUAGE_LABELS}`,
   metadata: `#, no, nr, num, number, id, index, rank, stt, count, frequency, pos, part of speech,
     type, class, form, family, level, cefr, difficulty, category, topic, theme, unit, lesson,
     chapter, tag, deck, date, added, stage, status, example, ex, e g, eg, sentence, usage, use,
@@ -42,7 +45,8 @@ const ROLES_BY_LABEL = new Map(
 
 /** In "English definition" or "Word type", the role that comes first here wins. */
 const ROLE_PRECEDENCE: LabelRole[] = ["metadata", "meaning", "english", "word", "side"];
-const LABEL_MODIFIER = /^(?:my|the|new|key|target|simple|short|sample|common|in|or|of|list|\d+)$/;
+const LABEL_MODIFIER =
+  /^(?:my|the|new|key|target|simple|short|sample|common|real|actual|true|correct|in|or|of|list|\d+)$/;
 
 const TITLE =
   /^(?:(?:\S+ ){1,3}(?:vocabulary|vocab|words|phrases|idioms|verbs|terms|(?:word ?)?list)|(?:vocabulary|words|phrases) (?:for|from|to|about|of|I) .+|nouns|verbs|adjectives|adverbs|idioms|phrases|(?:unit|lesson|chapter|week|day|part|list|level) [a-c]?\d.*)$/i;
@@ -77,6 +81,11 @@ export function mentionsEnglish(label: string): boolean {
   return label
     .split(/[\s_()]/)
     .some((token) => token.length > 2 && getLabelRole(token) === "english");
+}
+
+/** True for "Spanish" and "German word". */
+export function isOtherLanguageLabel(label: string): boolean {
+  return OTHER_LANGUAGES.has(foldForSearch(stripMarkup(label)).replace(/ words?$/, ""));
 }
 
 /** True for a lone header such as "word" or "Term". In lowercase, "term" is a learner's word. */

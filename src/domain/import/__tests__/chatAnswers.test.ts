@@ -4,6 +4,7 @@ import { readNotes, readTexts } from "./readFile";
 describe("a chat answer gives each word its note", () => {
   test.each([
     ["bold words without a separator", "**candid** honest\n**put up with** accept"],
+    ["keycap emoji as numbers", "1️⃣ candid - honest\n2️⃣ put up with - accept"],
     ["numbers inside emphasis", "**1. Candid** – honest\n\n**2. Put up with** – accept"],
     [
       "a preamble and a closing",

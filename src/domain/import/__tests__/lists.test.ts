@@ -26,6 +26,7 @@ describe("a list gives each word its note", () => {
 
 describe("a list gives only its words", () => {
   test.each([
+    ["a line with a URL", "candid\nput up with\nthrive\nhttps://example.com/words"],
     ["one on each line", "candid\nput up with\n\nthrive.\n"],
     [
       "a part of speech before the meaning",

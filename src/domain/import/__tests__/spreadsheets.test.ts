@@ -29,6 +29,10 @@ describe("a spreadsheet gives each word its note", () => {
       "word,meaning\nAdjectives,\ncandid,honest\nPhrasal verbs,\nput up with,accept",
     ],
     ["two lists side by side", "Word,Meaning,,Word,Meaning\ncandid,honest,,put up with,accept"],
+    [
+      "a total row with decimals",
+      "word,meaning,a,b\ncandid,honest,1,2\nput up with,accept,1.5,3\nTotal,,2.5,5",
+    ],
     ["a total row", "word,meaning\ncandid,honest\nput up with,accept\nTotal,2"],
   ])("%s", (_name, text) => {
     expect(readNotes(text)).toEqual(EXPECTED_NOTES);
