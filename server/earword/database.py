@@ -92,11 +92,12 @@ def build_json_insert(table_name: str) -> TextClause:
 
 def insert_missing_rows(
     session: Session, table: type[Base], rows: Sequence[Mapping[str, object]]
-) -> None:
-    """Insert complete rows as one JSON parameter, skipping those whose key exists."""
-    if rows:
-        statement = build_json_insert(table.__tablename__)
-        session.connection().execute(statement, {"rows": to_json(rows).decode()})
+) -> int:
+    """Insert complete rows as one JSON parameter; return how many had a new key."""
+    if not rows:
+        return 0
+    statement = build_json_insert(table.__tablename__)
+    return session.connection().execute(statement, {"rows": to_json(rows).decode()}).rowcount
 
 
 def format_libpq_url(database_url: str) -> str:

@@ -29,6 +29,10 @@ class UserRow(Base):
     settings: Mapped[SettingsRecord | None] = mapped_column(PydanticJson(SettingsRecord))
     settings_revision: Mapped[Revision] = mapped_column(default=0)
     revision: Mapped[Revision] = mapped_column(default=0)
+    # Totals since the account was created, which spare each push from counting rows.
+    word_row_count: Mapped[int] = mapped_column(default=0)
+    review_event_count: Mapped[int] = mapped_column(default=0)
+    processed_operation_count: Mapped[int] = mapped_column(BigInteger, default=0)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
     @property

@@ -109,6 +109,7 @@ class OperationBatch:
                 spelling_suggestions=[],
             )
             self.session.add(word)
+            self.user.word_row_count += 1
         word.text = clean_word_text(operation.text)
         word.source = operation.source
         word.gloss = operation.gloss

@@ -23,14 +23,20 @@ from earword.sync.operations import (
     WordOperation,
 )
 from earword.sync.schemas import OperationResult
+from earword.sync.storage_limits import check_storage_limits
 from earword.words.models import ReviewEventRow
 from earword.words.schemas import ReviewEventRecord, WordRecord
 from earword.words.service import load_words, mark_word_changed
 
 PROCESSED_OPERATION_RETENTION = timedelta(days=180)
+MAX_PROCESSED_OPERATION_COUNT = 500_000
 
 SELECT_OUTCOMES = select(ProcessedOperationRow.id, ProcessedOperationRow.error_code).where(
     ProcessedOperationRow.user_id == bindparam("user_id"), is_in_ids(ProcessedOperationRow.id)
+)
+DELETE_OUTCOMES = delete(ProcessedOperationRow).where(
+    ProcessedOperationRow.user_id == bindparam("user_id"),
+    ProcessedOperationRow.sequence_number <= bindparam("excess_count"),
 )
 
 ReceivedOperation = Operation | MalformedOperation
@@ -48,24 +54,23 @@ def process_operations(
         words=load_words(session, user.id, word_ids, defer_entry=True),
         lessons=load_lessons(session, user.id, lesson_ids),
     )
-    stored_error_codes = load_error_codes(session, user.id, operations)
-    error_codes = dict(stored_error_codes)
+    error_codes = load_error_codes(session, user.id, operations)
+    new_error_codes: dict[UUID, str | None] = {}
     with session.no_autoflush:
         for operation in operations:
             if isinstance(operation, MalformedOperation):
                 continue
             if operation.operation_id not in error_codes:
-                error_codes[operation.operation_id] = try_apply_operation(batch, operation)
+                error_code = try_apply_operation(batch, operation)
+                error_codes[operation.operation_id] = error_code
+                # A stored review event needs no outcome: its own id makes a repeat harmless.
+                if error_code or not isinstance(operation, AddReviewEventOperation):
+                    new_error_codes[operation.operation_id] = error_code
             if error_codes[operation.operation_id] is None:
                 advance_row_revision(batch, operation)
     insert_review_events(session, user, batch.review_events)
-    now = datetime.now(UTC)
-    new_outcomes = [
-        {"user_id": user.id, "id": operation_id, "error_code": error_code, "processed_at": now}
-        for operation_id, error_code in error_codes.items()
-        if operation_id not in stored_error_codes
-    ]
-    insert_missing_rows(session, ProcessedOperationRow, new_outcomes)
+    check_storage_limits(user)
+    save_error_codes(session, user, new_error_codes)
     return [build_result(batch, operation, error_codes) for operation in operations]
 
 
@@ -88,6 +93,30 @@ def load_error_codes(
     parameters = {"user_id": user_id, "ids": [operation.operation_id for operation in operations]}
     rows = session.connection().execute(SELECT_OUTCOMES, parameters)
     return {row.id: row.error_code for row in rows}
+
+
+def save_error_codes(session: Session, user: UserRow, error_codes: dict[UUID, str | None]) -> None:
+    """Store the outcomes, and delete the user's oldest beyond MAX_PROCESSED_OPERATION_COUNT."""
+    if not error_codes:
+        return
+    now = datetime.now(UTC)
+    rows = []
+    for operation_id, error_code in error_codes.items():
+        user.processed_operation_count += 1
+        rows.append(
+            {
+                "user_id": user.id,
+                "id": operation_id,
+                "sequence_number": user.processed_operation_count,
+                "error_code": error_code,
+                "processed_at": now,
+            }
+        )
+    insert_missing_rows(session, ProcessedOperationRow, rows)
+    excess_count = user.processed_operation_count - MAX_PROCESSED_OPERATION_COUNT
+    if excess_count > 0:
+        parameters = {"user_id": user.id, "excess_count": excess_count}
+        session.connection().execute(DELETE_OUTCOMES, parameters)
 
 
 def try_apply_operation(batch: OperationBatch, operation: Operation) -> str | None:
@@ -117,7 +146,7 @@ def insert_review_events(session: Session, user: UserRow, events: list[ReviewEve
         {**vars(event), "user_id": user.id, "revision": user.allocate_revision()}
         for event in events
     ]
-    insert_missing_rows(session, ReviewEventRow, rows)
+    user.review_event_count += insert_missing_rows(session, ReviewEventRow, rows)
 
 
 def build_result(

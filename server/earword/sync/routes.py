@@ -6,18 +6,23 @@ from earword.accounts.dependencies import AUTHENTICATION_ERRORS, CurrentCaller
 from earword.accounts.users import lock_user
 from earword.audio_storage.deletions import delete_due_audio
 from earword.dependencies import State
-from earword.errors import describe_errors
+from earword.errors import RateLimitedError, describe_errors
 from earword.responses import build_json_response
 from earword.sync.pull import load_page_json
 from earword.sync.push import process_operations
 from earword.sync.schemas import PullResponse, PushRequest, PushResponse
+from earword.sync.storage_limits import StorageLimitReachedError
 
 MAX_REVISION = 2**53 - 1
 
 router = APIRouter(prefix="/sync", tags=["sync"], responses=describe_errors(*AUTHENTICATION_ERRORS))
 
 
-@router.post("/push", response_model=PushResponse)
+@router.post(
+    "/push",
+    response_model=PushResponse,
+    responses=describe_errors(RateLimitedError, StorageLimitReachedError),
+)
 def push_operations(
     body: PushRequest, caller: CurrentCaller, state: State, tasks: BackgroundTasks
 ) -> Response:

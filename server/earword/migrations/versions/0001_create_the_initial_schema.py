@@ -37,6 +37,9 @@ def upgrade() -> None:
         sa.Column("settings", postgresql.JSONB(), nullable=True),
         sa.Column("settings_revision", sa.BigInteger(), nullable=False),
         sa.Column("revision", sa.BigInteger(), nullable=False),
+        sa.Column("word_row_count", sa.Integer(), nullable=False),
+        sa.Column("review_event_count", sa.Integer(), nullable=False),
+        sa.Column("processed_operation_count", sa.BigInteger(), nullable=False),
         sa.Column(
             "created_at",
             sa.DateTime(timezone=True),
@@ -103,6 +106,7 @@ def upgrade() -> None:
         "processed_operations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
         sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column(
             "processed_at",
@@ -122,6 +126,12 @@ def upgrade() -> None:
         op.f("ix_processed_operations_processed_at"),
         "processed_operations",
         ["processed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_processed_operations_user_id_sequence_number"),
+        "processed_operations",
+        ["user_id", "sequence_number"],
         unique=False,
     )
     op.create_table(
