@@ -1,3 +1,4 @@
+import type { WordRecord } from "@/api/types";
 import { mergeLearnerText } from "@/domain/wordEdits";
 import type { SqlExecutor } from "@/platform/adapters";
 import type { Database } from "@/storage/database";
