@@ -13,23 +13,27 @@ const MAX_HEAD_LENGTH = 160;
 
 /** The first group captures a number, a keycap emoji or a letter; other markers are bullets. */
 export const LIST_MARKER =
-  /^(?:(\(?\d{1,6}(?:\.\d{1,3})*(?:[.):、]|\ufe0f?\u20e3| ?[-–] |\s)|\(?[a-z]\)|[a-z]\.\s)|[-*+–—>]\s|[•◦▪‣·●○■□☐☑✓✔➤→\uf0b7])\s*(?:\[[ xX]\]\s*)?/;
+  /^(?:(\(?[\d０-９]{1,6}(?:\.\d{1,3})*(?:[.):、．]|\ufe0f?\u20e3| ?[-–] |\s)|\(?[a-z]\)|[a-z]\.\s)|[-*+–—>]\s|[•◦▪‣·●○■□☐☑✓✔➤→\uf0b7])\s*(?:\[[ xX]\]\s*)?/;
 
 /**
  * Punctuation, aligned spaces, a part of speech, or a change from Latin letters to another script.
  * A URL's colon is not a separator. "≠" stays in the meaning, which it negates.
  */
 const MEANING_SEPARATOR =
-  /\s*(?:=>|-+>|[→⇒=|\t\n：—]|::?(?!\/\/)|(?=≠))\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:\s(?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
+  /\s*(?:=>|-+>|\.{4,}|[→⇒=|\t\n：—]|::?(?!\/\/)|(?=≠))\s*|\s\/\s|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:[\s-](?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
 
 const PART_OF_SPEECH =
   "(?:n|v|vt|vi|adj|adv|prep|conj|pron|det|phr|phr\\.? ?v|noun|verb|adjective|adverb|preposition|conjunction|pronoun|phrasal verb|idiom|phrase)";
 const GRAMMAR_LABEL = new RegExp(`^(?:${PART_OF_SPEECH}\\.?|[abc][12])$`, "i");
 const TRAILING_GRAMMAR =
   /(?:,?\s(?:(?:n|v|vt|vi|adj|adv|prep|conj|pron|det)\.|adj|adv|[ABC][12]))+$/;
-const ANNOTATION = /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/[^/]+\/)/g;
+/** Parentheses, brackets or a transcription. "big / large / huge" has no IPA symbol, so it is none. */
+const ANNOTATION =
+  /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/(?! [^/\u0250-\u02ffæðθ]*\/)[^/]+\/)/g;
 const DECORATION =
   /^(?:[\s"“”„«»\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+|(?:[\s"“”«»,;\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+$/gu;
+/** A capitalised one, such as "Enjoy!", is more likely the end of a chat answer. */
+const LOWERCASE_EXCLAMATION = /^(\p{Ll}[^!?]*)[!?]+$/u;
 const BOLD_PREFIX = /^\*\*([^*]{1,60})\*\*\s+(?=\p{L})/u;
 const NON_LATIN_LETTER = /[^\P{L}\p{Script=Latin}]/u;
 const PLAIN_WORD = /^[A-Za-z][a-z]{0,39}$/;
@@ -87,6 +91,7 @@ function removeAnnotations(text: string): EntryText {
   });
   const word = cleanWordText(bareText.replace(DECORATION, ""))
     .replace(TRAILING_GRAMMAR, "")
+    .replace(LOWERCASE_EXCLAMATION, "$1")
     .replace(/^'(.+)'$/, "$1");
   return { word: isSentence(word) ? word : word.replace(/^([^.]+)\.$/, "$1"), meaning };
 }

@@ -9,6 +9,10 @@ describe("a list gives each word its note", () => {
     ["arrows", "• candid → honest\n• put up with -> accept"],
     ["parentheses", "1) candid (honest)\n2) put up with (accept)"],
     ["aligned columns", "candid        honest\nput up with   accept"],
+    ["slashes", "candid / honest\nput up with / accept"],
+    ["dot leaders", "candid......... honest\nput up with .... accept"],
+    ["full-width numbers", "１．candid：honest\n２．put up with：accept"],
+    ["IPA with spaces", "candid / ˈkæn dɪd / – honest\nput up with – accept"],
     ["a header line", "Word - Meaning\ncandid - honest\nput up with - accept"],
     ["grammar and IPA", "candid /ˈkændɪd/ (adj.): honest\nput up with [phr v] – accept"],
     [
@@ -37,9 +41,18 @@ describe("a list gives only its words", () => {
       "candid\nsaying what you really think\nput up with\nto accept something that is bad\nthrive\ndo well",
     ],
     ["a sentence below each word", "candid\nShe was candid.\nput up with\nthrive\nPlants thrive."],
+    ["question and exclamation marks", "candid??\nput up with!\nthrive"],
+    ["Russian after a hyphen", "candid-честный\nput up with-терпеть\nthrive-процветать"],
     ["Chinese after a space", "candid adj. 坦率的\nput up with 忍受\nthrive v.茁壮成长"],
   ])("%s", (_name, text) => {
     expect(readTexts(text)).toEqual(EXPECTED_TEXTS);
+  });
+});
+
+test("a word between two slashes is not a transcription", () => {
+  expect(readNotes("big / large / huge\nblunt / direct")).toEqual({
+    big: "large / huge",
+    blunt: "direct",
   });
 });
 
