@@ -12,7 +12,7 @@ export class PronunciationService implements BackgroundService {
   private requestedWord: Word | null = null;
   private isClipActive = false;
   private shouldResumeLesson = false;
-  private unsubscribe: Unsubscribe | undefined;
+  private subscriptions: Unsubscribe[] = [];
 
   constructor(
     private readonly context: Pick<ServiceContext, "adapters" | "toasts">,
@@ -22,12 +22,18 @@ export class PronunciationService implements BackgroundService {
 
   start(): void {
     const { clipPlayer } = this.context.adapters;
-    this.unsubscribe = clipPlayer.subscribe((event) => this.handleAudioEvent(event));
+    this.subscriptions = [
+      clipPlayer.subscribe((event) => this.handleAudioEvent(event)),
+      // Once the learner has resumed the lesson, the end of the clip must not undo a later pause.
+      this.playback.store.subscribe((state, previousState) => {
+        if (state.isPlaying && !previousState.isPlaying) this.shouldResumeLesson = false;
+      }),
+    ];
   }
 
   stop(): void {
     this.requestedWord = null;
-    this.unsubscribe?.();
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.context.adapters.clipPlayer.unload();
   }
 

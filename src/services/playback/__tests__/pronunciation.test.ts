@@ -50,6 +50,16 @@ describe("during a lesson", () => {
     expect(player.isPlaying).toBe(true);
   });
 
+  test("the lesson stays paused when the learner paused it during the clip", async () => {
+    const { player, services } = await playClipInLesson();
+
+    services.playback.controls.play();
+    services.playback.controls.pause();
+    await advanceTime(2000);
+
+    expect(player.isPlaying).toBe(false);
+  });
+
   test("the lesson stays paused when the system stopped the previous clip", async () => {
     const { player, clipPlayer, playClip } = await playClipInLesson();
     clipPlayer.pause();
