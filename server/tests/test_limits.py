@@ -58,6 +58,13 @@ def test_estimate_rate_is_limited(learner, monkeypatch):
     assert [response.status_code for response in responses] == [200, 429]
 
 
+def test_lesson_creation_rate_is_limited(learner, monkeypatch):
+    monkeypatch.setattr(lesson_routes, "LESSONS_PER_MINUTE", 1)
+    learner.delete(f"/lessons/{learner.create_lesson()}")
+
+    assert learner.request_lesson().json()["code"] == "rate_limited"
+
+
 def test_concurrent_pronunciations_are_limited(learner, adapters, monkeypatch):
     synthesize = adapters.speech_synthesizer.synthesize
     active_calls, active_counts = [], []

@@ -19,6 +19,8 @@ from earword.responses import build_json_response
 # An estimate uses the CPU time of about 25 other requests, and holds the GIL.
 ESTIMATES_PER_MINUTE = 60
 MAX_CONCURRENT_ESTIMATE_COUNT = 1
+# A lesson that is deleted before it is ready uses no quota, but leaves a tombstone.
+LESSONS_PER_MINUTE = 30
 
 router = APIRouter(
     prefix="/lessons", tags=["lessons"], responses=describe_errors(*AUTHENTICATION_ERRORS)
@@ -47,6 +49,7 @@ def create_lesson(
         user = lock_user(session, caller.user_id)
         if existing_lesson := service.find_lesson(session, caller.user_id, body.id):
             return build_signed_detail(session, existing_lesson, state, request)
+        caller.count_request("lessons", LESSONS_PER_MINUTE)
         lesson = service.add_lesson(session, user, body)
         detail = build_signed_detail(session, lesson, state, request)
     state.adapters.lesson_queue.enqueue_lesson(caller.user_id, lesson.id)
