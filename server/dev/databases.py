@@ -35,12 +35,17 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[str]:
-    """Yield the URL of a migrated database beside the one at DATABASE_URL, then drop it."""
+def create_temporary_database(name_prefix: str, dump_sql: str = "") -> Iterator[str]:
+    """Yield the URL of a migrated database beside the one at DATABASE_URL, then drop it.
+
+    `dump_sql` is restored before the migrations run.
+    """
     name = f"{name_prefix}_{uuid4().hex[:12]}"
     database_url = replace_database_name(DatabaseSettings().database_url, name)
     create_database_if_missing(database_url)
     try:
+        with psycopg.connect(database_url) as connection:
+            connection.execute(dump_sql)
         migrate_database(DatabaseSettings(database_url=database_url, redis_url=None))
         yield database_url
     finally:
