@@ -13,6 +13,7 @@ from earword.speech.clips import normalize_clip
 from earword.speech.engine import EngineRequest, SpeechEngine
 from earword.speech.festival import FestivalEngine
 from earword.speech.flite import FliteEngine
+from earword.speech.heteronyms import resolve_heteronyms
 from earword.speech.phonemes import build_lexicon
 from earword.speech.settings import SpeechSettings, VoiceName
 from earword.speech.synthesizer import Samples, Speaker, SpeechSynthesizer, Utterance
@@ -28,7 +29,11 @@ CORRECTED_PRONUNCIATIONS = (
     ("emails", "IY1 M EY2 L Z"),
     ("reading", "R IY1 D IH0 NG"),
     ("router", "R AW1 T ER0"),
+    ("separates", "S EH1 P ER0 EY2 T S"),
     ("skied", "S K IY1 D"),
+    ("sow", "S OW1"),
+    ("upset", "AH2 P S EH1 T"),
+    ("upsets", "AH2 P S EH1 T S"),
 )
 
 
@@ -48,9 +53,14 @@ class EngineSynthesizer:
     def _synthesize_batch(self, batch: list[Utterance]) -> dict[Utterance, Samples]:
         engine = self.engines[batch[0].speaker]
         lexicon = build_lexicon([*CORRECTED_PRONUNCIATIONS, *batch[0].pronunciations])
-        requests = [EngineRequest(sanitize_speech_text(item.text), item.is_slow) for item in batch]
+        batch_lexicon = lexicon.copy()
+        requests = []
+        for utterance in batch:
+            text, line_lexicon = resolve_heteronyms(sanitize_speech_text(utterance.text), lexicon)
+            batch_lexicon |= line_lexicon
+            requests.append(EngineRequest(text, utterance.is_slow))
         with TemporaryDirectory(prefix="earword-speech-") as directory:
-            clips = engine.synthesize(requests, lexicon, Path(directory))
+            clips = engine.synthesize(requests, batch_lexicon, Path(directory))
         return dict(zip(batch, map(normalize_clip, clips), strict=True))
 
 

@@ -12,6 +12,7 @@ from earword.speech import (
     create_speech_synthesizer,
     render_pronunciation,
 )
+from earword.speech.heteronyms import HETERONYMS
 from earword.speech.synthesizer import SAMPLE_RATE, Utterance
 
 SENTENCE = "Please record the meeting for me."
@@ -75,6 +76,39 @@ def test_reading_is_not_spoken_as_the_town(synthesizer, speaker):
     )
 
     assert np.array_equal(default_clip, expected_clip)
+
+
+@for_each_speaker
+@pytest.mark.parametrize(
+    ("text", "spelling", "expected_phonemes"),
+    [
+        ("A deep wound.", "wound", "W UW1 N D"),
+        ("She read it.", "read", "R EH1 D"),
+        ("I can't read.", "read", "R IY1 D"),
+    ],
+)
+def test_a_heteronym_is_spoken_with_the_reading_of_its_context(
+    synthesizer, speaker, text, spelling, expected_phonemes
+):
+    clip, expected_clip = synthesizer.synthesize(
+        [
+            Utterance(speaker, text),
+            Utterance(speaker, text, pronunciations=((spelling, expected_phonemes),)),
+        ]
+    )
+
+    assert np.array_equal(clip, expected_clip)
+
+
+@for_each_speaker
+def test_the_heteronyms_of_other_lines_in_the_batch_change_no_clip(synthesizer, speaker):
+    utterance = Utterance(speaker, "She wound it up.")
+    other_utterance = Utterance(speaker, " ".join(HETERONYMS))
+
+    (expected_clip,) = synthesizer.synthesize([utterance])
+    _, clip = synthesizer.synthesize([other_utterance, utterance])
+
+    assert np.array_equal(clip, expected_clip)
 
 
 @for_each_speaker
