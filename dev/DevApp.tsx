@@ -1,6 +1,7 @@
 import type { Adapters } from "@/platform/adapters";
 import type { ServerAdapterName } from "@/platform/expo/createDeviceAdapters";
 import { createHttpTransport } from "@/platform/expo/httpTransport";
+import { createLegalPages } from "@/platform/expo/legalPages";
 import { ColorSchemeProvider } from "@/theme/ColorSchemeProvider";
 import Constants from "expo-constants";
 import { lazy, type ReactElement, Suspense } from "react";
@@ -40,6 +41,10 @@ const LoadedApp = lazy(async () => {
         return request;
       },
     },
+    legalPages: createLegalPages({
+      privacyPolicy: "https://example.com/privacy",
+      terms: "https://example.com/terms",
+    }),
   };
   const { App } = await import("@/App");
   return { default: () => <App adapters={adapters} /> };

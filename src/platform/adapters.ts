@@ -67,6 +67,13 @@ export interface Clipboard {
   setText(text: string): Promise<void>;
 }
 
+export type LegalPage = "privacyPolicy" | "terms";
+
+/** The publisher's web pages, to which both app stores require links. */
+export interface LegalPages {
+  open(page: LegalPage): Promise<void>;
+}
+
 /** Everything that the app needs from the device. An entry point supplies the implementations. */
 export interface Adapters {
   appLifecycle: AppLifecycle;
@@ -80,6 +87,7 @@ export interface Adapters {
   haptics: Haptics;
   http: HttpTransport;
   identityProvider: IdentityProvider;
+  legalPages: LegalPages;
   lessonPlayer: AudioPlayer;
   networkMonitor: NetworkMonitor;
   reminderScheduler: ReminderScheduler;

@@ -3,6 +3,8 @@ import type {
   Clipboard,
   Haptics,
   IdentityProvider,
+  LegalPage,
+  LegalPages,
   NetworkMonitor,
   NetworkState,
   SecretStore,
@@ -71,6 +73,14 @@ export class FakeHaptics implements Haptics {
 
   playSuccess() {
     this.playedEffects.push("success");
+  }
+}
+
+export class FakeLegalPages implements LegalPages {
+  readonly openedPages: LegalPage[] = [];
+
+  async open(page: LegalPage) {
+    this.openedPages.push(page);
   }
 }
 

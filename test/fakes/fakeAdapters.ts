@@ -10,6 +10,7 @@ import {
   FakeClipboard,
   FakeHaptics,
   FakeIdentityProvider,
+  FakeLegalPages,
   FakeNetworkMonitor,
   FakeSecretStore,
 } from "./basicFakes";
@@ -47,6 +48,7 @@ export function createFakeAdapters(server = new InMemoryServer()) {
     haptics: new FakeHaptics(),
     http,
     identityProvider: new FakeIdentityProvider(),
+    legalPages: new FakeLegalPages(),
     lessonPlayer: new FakeAudioPlayer(SAMPLE_AUDIO_FIELDS.durationSec, canReadUri),
     networkMonitor,
     reminderScheduler: new FakeReminderScheduler(),

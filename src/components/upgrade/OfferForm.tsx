@@ -10,6 +10,8 @@ import { Text } from "@/components/ui/Text";
 import { useIsOnline, useServices } from "@/hooks/useServices";
 import type { BillingOutcome } from "@/services/billingService";
 
+import { LegalLinks } from "./LegalLinks";
+
 const OUTCOME_MESSAGES: Record<BillingOutcome, string> = {
   purchased: "Welcome to Premium!",
   restored: "Your purchase is restored.",
@@ -79,6 +81,7 @@ export function OfferForm({ onPremium }: { onPremium(): void }): ReactElement {
         disabled={transaction.isPending}
         onPress={() => transaction.mutate(() => billing.restorePurchase())}
       />
+      <LegalLinks />
     </>
   );
 }

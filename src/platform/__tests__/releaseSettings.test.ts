@@ -4,6 +4,8 @@ const ENVIRONMENT = {
   EXPO_PUBLIC_API_URL: "https://api.example.com/",
   EXPO_PUBLIC_OIDC_ISSUER: "https://login.example.com",
   EXPO_PUBLIC_OIDC_CLIENT_ID: "earword",
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: "https://example.com/privacy",
+  EXPO_PUBLIC_TERMS_URL: "https://example.com/terms",
 };
 
 test("the API address loses its trailing slash", () => {

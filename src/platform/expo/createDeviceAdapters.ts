@@ -8,7 +8,7 @@ import { createReminderScheduler } from "./reminderScheduler";
 import { secretStore } from "./secretStore";
 
 /** The adapters that an entry point chooses together with its server. */
-export type ServerAdapterName = "billing" | "http" | "identityProvider";
+export type ServerAdapterName = "billing" | "http" | "identityProvider" | "legalPages";
 
 export function createDeviceAdapters(): Omit<Adapters, ServerAdapterName> {
   return {

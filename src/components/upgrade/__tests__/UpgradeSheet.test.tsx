@@ -37,6 +37,14 @@ test.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
+test("the offers link to the terms of use", async () => {
+  const { legalPages } = await openUpgradeSheet();
+
+  await press("Terms");
+
+  expect(legalPages.openedPages).toEqual(["terms"]);
+});
+
 test("a payment whose receipt did not reach the server completes later", async () => {
   const adapters = await openUpgradeSheet();
   adapters.server.switches.unreachable = true;
