@@ -20,7 +20,7 @@ export const LIST_MARKER =
  * A URL's colon is not a separator. "≠" stays in the meaning, which it negates.
  */
 const MEANING_SEPARATOR =
-  /\s*(?:=>|-+>|\.{4,}|[→⇒=|\t\n：—]|::?(?!\/\/)|(?=≠))\s*|\s\/\s|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:[\s-](?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
+  /\s*(?:=>|-+>|\.{4,}|[→⇒=|\t\n：—]|::?(?!\/\/)|(?=≠))\s*|\s[-–−~]+\s*|[-–−]+\s|\s{3,}|\s(?:(?:n|v|vt|vi|prep|conj)\.|ad[jv]\.?)\s(?=\p{L})|(?<=[A-Za-z._])(?:[\s-](?=[^\P{L}\p{Script=Latin}])|(?=[\u3040-\ud7af]))/u;
 
 const PART_OF_SPEECH =
   "(?:n|v|vt|vi|adj|adv|prep|conj|pron|det|phr|phr\\.? ?v|noun|verb|adjective|adverb|preposition|conjunction|pronoun|phrasal verb|idiom|phrase)";
@@ -29,7 +29,7 @@ const TRAILING_GRAMMAR =
   /(?:,?\s(?:(?:n|v|vt|vi|adj|adv|prep|conj|pron|det)\.|adj|adv|[ABC][12]))+$/;
 /** Parentheses, brackets or a transcription. "big / large / huge" has no IPA symbol, so it is none. */
 const ANNOTATION =
-  /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/(?! [^/\u0250-\u02ffæðθ]*\/)[^/]+\/)/g;
+  /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/(?! [^/\u0250-\u02ffæðθ]*\/ [A-Za-z])[^/]+\/)/g;
 const DECORATION =
   /^(?:[\s"“”„«»\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+|(?:[\s"“”«»,;\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+$/gu;
 /** A capitalised one, such as "Enjoy!", is more likely the end of a chat answer. */

@@ -8,7 +8,7 @@ import type { OutlineNode } from "./types";
 const MIN_ITEM_COUNT = 3;
 const MIN_CATEGORY_ITEM_COUNT = 2;
 const MIN_CATEGORY_LINE_RATIO = 0.5;
-const ITEM_SEPARATOR = /[,;•·]|\s\d{1,3}[.)]\s/;
+const ITEM_SEPARATOR = /[,;•·]|\s\/\s|\s\d{1,3}[.)]\s/;
 const CAPITALIZED_PLURAL = /^\p{Lu}.*[^isu]s$/u;
 
 /**

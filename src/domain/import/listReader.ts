@@ -7,6 +7,7 @@ import { getLabelRole, isTitle, isWordLabel } from "./labels";
 import { buildOutline } from "./outline";
 import { buildSkippedRow, collectEntries, isChatLine } from "./outlineEntries";
 import { getMatchRatio } from "./sampling";
+import { replaceSlashSeparators } from "./slashPairs";
 import type { OutlineNode, SkipReason, SourceLine, TableRow, WordFile } from "./types";
 
 interface ListLayout {
@@ -24,7 +25,7 @@ interface ListLayout {
 
 /** Reads typed notes and chat answers. `hasTable` is true for the text around a table. */
 export function readList(lines: SourceLine[], hasTable: boolean): WordFile {
-  const { entries, skippedRows } = collectEntries(buildOutline(lines));
+  const { entries, skippedRows } = collectEntries(buildOutline(replaceSlashSeparators(lines)));
   const layout: ListLayout = {
     hasTable,
     isStructured: getMatchRatio(entries, isStructured) > 0.6,

@@ -13,6 +13,7 @@ describe("a list gives each word its note", () => {
     ["dot leaders", "candid......... honest\nput up with .... accept"],
     ["full-width numbers", "１．candid：honest\n２．put up with：accept"],
     ["IPA with spaces", "candid / ˈkæn dɪd / – honest\nput up with – accept"],
+    ["IPA with spaces and no special symbol", "candid / kandid / - honest\nput up with - accept"],
     ["a header line", "Word - Meaning\ncandid - honest\nput up with - accept"],
     ["grammar and IPA", "candid /ˈkændɪd/ (adj.): honest\nput up with [phr v] – accept"],
     [
@@ -50,10 +51,21 @@ describe("a list gives only its words", () => {
 });
 
 test("a word between two slashes is not a transcription", () => {
-  expect(readNotes("big / large / huge\nblunt / direct")).toEqual({
-    big: "large / huge",
-    blunt: "direct",
-  });
+  expect(readTexts("big / large / huge\nblunt")).toEqual(["big", "large", "huge", "blunt"]);
+});
+
+test("a meaning with a slash stays the note of the word above it", () => {
+  const text = "1. **candid**\n   - honest / frank\n2. **blunt**\n   - direct / rude";
+
+  expect(readNotes(text)).toEqual({ candid: "honest / frank", blunt: "direct / rude" });
+});
+
+test("a slash in parentheses stays in the note", () => {
+  expect(readNotes("candid (honest / frank)")).toEqual({ candid: "honest / frank" });
+});
+
+test("a phrase with alternatives is not cut at its slash", () => {
+  expect(readTexts("word,meaning\ntake a / the bus,travel\ncandid,honest")).toEqual(["candid"]);
 });
 
 test("a comma in a meaning does not start a column", () => {
