@@ -148,10 +148,10 @@ export class PlaybackService implements BackgroundService {
     const { lesson, speed } = this.store.getState();
     if (!lesson) return;
     const { generation } = this;
+    const isSleepDue = this.sleepTimer.consumeEndOfLesson();
     this.loader.cancel();
     const summary = { lesson, nextLesson: null };
     this.store.setState({ phase: "finished", isPlaying: false, problem: null, summary });
-    const isSleepDue = this.sleepTimer.consumeEndOfLesson();
     try {
       await this.lessons.completeLesson(lesson.id);
     } catch (error) {

@@ -20,24 +20,22 @@ export class SleepTimer {
     this.store.setState({ setting, remainingMs: durationMinutes * 60_000 });
   }
 
-  /** Returns true, and turns the timer off, when it has expired and `isPlaying` is true. */
+  /** Returns true, and turns the timer off, when the time is up. */
   update(isPlaying: boolean): boolean {
     const { setting, remainingMs } = this.store.getState();
     if (setting === null || setting === "endOfLesson") return false;
     const nowMs = this.getNow().getTime();
     const elapsedMs = nowMs - (this.previousUpdateAtMs ?? nowMs);
     this.previousUpdateAtMs = isPlaying ? nowMs : null;
-    const shouldPause = isPlaying && elapsedMs >= remainingMs;
-    if (shouldPause) this.set(null);
-    else this.store.setState({ remainingMs: Math.max(0, remainingMs - elapsedMs) });
-    return shouldPause;
+    if (elapsedMs >= remainingMs) this.set(null);
+    else this.store.setState({ remainingMs: remainingMs - elapsedMs });
+    return elapsedMs >= remainingMs;
   }
 
-  /** Returns true, and turns the timer off, when it is "endOfLesson" or expired with the lesson. */
+  /** Returns true, and turns the timer off, when it is "endOfLesson" or has just expired. */
   consumeEndOfLesson(): boolean {
-    const { setting, remainingMs } = this.store.getState();
-    const isDue = setting === "endOfLesson" || (setting !== null && remainingMs === 0);
-    if (isDue) this.set(null);
-    return isDue;
+    if (this.store.getState().setting !== "endOfLesson") return this.update(false);
+    this.set(null);
+    return true;
   }
 }

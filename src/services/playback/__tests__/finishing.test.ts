@@ -97,6 +97,19 @@ describe("with automatic play", () => {
     expect(getState().phase).toBe("finished");
   });
 
+  test("a sleep timer that expired during a stall does not stop the next Play", async () => {
+    const { playback, controls, player, getState } = await startListening();
+    playback.sleepTimer.set({ durationMinutes: 1 });
+    await advanceTime(1000);
+    player.isStalled = true;
+    await advanceTime(61_000);
+    controls.pause();
+
+    controls.play();
+
+    expect(getState().isPlaying).toBe(true);
+  });
+
   test("a sleep timer that expires as the lesson ends stops playback", async () => {
     const { playback, controls, getState } = await startFirstOfTwoLessons();
     playback.sleepTimer.set({ durationMinutes: 1 });
