@@ -24,14 +24,16 @@ NOUN = rf"\b(a|the|no|of|in|{POSSESSIVES}) @|@ (of|is|are|was|were)\b"
 HABITUAL_USED = (
     rf"\b({SUBJECT_PRONOUNS}|he|she|it|that|there|gets?|got|getting|i'm( not)?) @ to\b"
     r"|@ to (be|the|it|\w+ing)\b"
-    # "Farmers used to", but not "Sulfur is used to".
-    r"|^((?!(is|are|was|were|be) )\w+ ){1,3}@ to\b"
+    # "Farmers used to", but not "Sulfur is used to" or the definition "a chemical used to".
+    r"|^(?!an? )((?!(is|are|was|were|be) )\w+ ){1,3}@ to\b"
 )
 PAST_READ = (
-    r"\b(who|has|have|had|hasn't|haven't|hadn't|is|are|was|were|be|been) @|'(s|ve) @"
+    r"\b(who|has|have|had|hasn't|haven't|hadn't|is|are|was|were|be|been|well) @|'(s|ve) @"
     r"|\b(have|has|had) (?!to )\w+ @|(^|[.,;] |\b(and|as|but|so|that|when) )(i|he|she) @"
     rf"|^(the|{POSSESSIVES}) \w+ @"
 )
+# Not "Were you present?".
+PRESENT_VERB = rf"^(?!.*\b(are|were) you @).*({VERB})"
 BROADCAST_LIVE = (
     r"\b(a|the|on|(broadcast|perform|play|sing|stream|watch)(s|ed|ing)?) @"
     r"|@ (broadcast|concert|coverage|jazz|music|performance|show|television|tv)s?\b"
@@ -55,7 +57,7 @@ HETERONYMS = {
         "L IH1 V Z", "L AY1 V Z", rf"{NOUN}|'s @|\b(many|private|sav(e|es|ed|ing)) @"
     ),
     "object": Heteronym("AA1 B JH EH0 K T", "AH0 B JH EH1 K T", VERB),
-    "present": Heteronym("P R EH1 Z AH0 N T", "P R IH0 Z EH1 N T", VERB),
+    "present": Heteronym("P R EH1 Z AH0 N T", "P R IH0 Z EH1 N T", PRESENT_VERB),
     "presents": Heteronym("P R EH1 Z AH0 N T S", "P R IH0 Z EH1 N T S", THIRD_PERSON_VERB),
     "progress": Heteronym("P R AA1 G R EH2 S", "P R AH0 G R EH1 S", VERB),
     "read": Heteronym("R IY1 D", "R EH1 D", PAST_READ),
@@ -68,7 +70,9 @@ HETERONYMS = {
     "tear": Heteronym("T EH1 R", "T IH1 R", r"\b(shed a|single) @|@ gas\b"),
     "tears": Heteronym("T IH1 R Z", "T EH1 R Z", f"{THIRD_PERSON_VERB}|{BEFORE_PARTICLE}"),
     "update": Heteronym("AH1 P D EY2 T", "AH2 P D EY1 T", VERB),
-    "use": Heteronym("Y UW1 Z", "Y UW1 S", rf"{NOUN}|\b(this|for( \w+)?|own|\w+(al|ful|ive)) @"),
+    "use": Heteronym(
+        "Y UW1 Z", "Y UW1 S", rf"{NOUN}|\b(this|for( \w+)?|own|single|\w+(al|ful|ive)) @"
+    ),
     "used": Heteronym("Y UW1 Z D", "Y UW1 S T", HABITUAL_USED),
     "uses": Heteronym("Y UW1 Z IH0 Z", "Y UW1 S IH0 Z", rf"{NOUN}|\b(many|other|several) @"),
     "wind": Heteronym("W IH1 N D", "W AY1 N D", f"{VERB}|{BEFORE_PARTICLE}"),
