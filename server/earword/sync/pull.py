@@ -28,6 +28,7 @@ from earword.words.schemas import ReviewEventRecord, WordRecord
 WORD_PAGE_SIZE = 2_000
 REVIEW_EVENT_PAGE_SIZE = 10_000
 LESSON_PAGE_SIZE = 500
+MAX_REVISION = 2**63 - 1
 
 SyncedTable = type[WordRow] | type[ReviewEventRow] | type[LessonRow]
 
@@ -74,7 +75,8 @@ def load_page_json(
 ) -> str:
     """Return, as PullResponse JSON, the next page of rows written after since_revision.
 
-    It needs no snapshot: a row written meanwhile moves above end_revision, into a later pull.
+    It needs no snapshot: a row written meanwhile moves above end_revision, into a later page. The
+    last page has no upper bound, so it includes such a row, and the next pull repeats it.
     `session_factory` is used only to fail an overdue lesson, which needs a transaction.
     """
     parameters = {"user_id": user_id, "since_revision": since_revision}
@@ -97,7 +99,7 @@ def load_page_json(
     )
     if header.end_revision <= since_revision:
         return page.model_dump_json()
-    parameters["end_revision"] = header.end_revision
+    parameters["end_revision"] = header.end_revision if page.has_more else MAX_REVISION
     if header.has_changed_lesson:
         with Session(connection) as session:
             page.lessons = LessonRecord.from_rows(session.scalars(SELECT_LESSONS, parameters))

@@ -3,7 +3,11 @@ from concurrent.futures import ThreadPoolExecutor
 from itertools import islice, product
 from string import ascii_lowercase
 
-from earword.sync.pull import WORD_PAGE_SIZE
+import pytest
+from sqlalchemy import Engine
+from sqlalchemy.event import listen, remove
+
+from earword.sync.pull import SELECT_PAGE_HEADER, WORD_PAGE_SIZE
 from tests.factories import build_operation, build_review_event
 
 WORD_TEXTS = ["".join(letters) for letters in islice(product(ascii_lowercase, repeat=3), 3000)]
@@ -65,6 +69,36 @@ def test_incremental_pulls_miss_nothing_during_concurrent_pushes(learner):
             revision = page["revision"]
 
     assert pulled_texts == set(texts)
+
+
+@pytest.fixture
+def write_during_next_pull():
+    """Runs a write after a pull has read its header and before it reads its rows."""
+    pending_writes = []
+
+    def run_pending_write(_connection, statement, *_arguments):
+        if statement is SELECT_PAGE_HEADER and pending_writes:
+            pending_writes.pop()()
+
+    listen(Engine, "after_execute", run_pending_write)
+    yield pending_writes.append
+    remove(Engine, "after_execute", run_pending_write)
+
+
+def test_last_page_has_a_word_that_changes_during_the_pull(learner, write_during_next_pull):
+    word_id = learner.add_word("candid")
+    write_during_next_pull(lambda: learner.update_word(word_id, note="from a podcast"))
+
+    assert [word["note"] for word in learner.pull()["words"]] == ["from a podcast"]
+
+
+def test_last_page_has_a_lesson_that_finishes_during_the_pull(
+    learner, generator, write_during_next_pull
+):
+    lesson_id = learner.create_lesson()
+    write_during_next_pull(lambda: generator.generate_lesson(learner.id, lesson_id))
+
+    assert [lesson["status"] for lesson in learner.pull()["lessons"]] == ["ready"]
 
 
 def test_batching_and_repeats_do_not_change_the_result(learner, other_learner):
