@@ -13,7 +13,8 @@ const seed = Number(process.env.SYNC_SEED ?? 1);
 const numRuns = Number(process.env.SYNC_RUN_COUNT ?? 12);
 
 test("three devices and a reinstall converge and lose no review", async () => {
-  test.setTimeout(numRuns * 10_000);
+  const timeoutMs = numRuns * 10_000;
+  test.setTimeout(timeoutMs);
   const actionSequence = fc.array(deviceAction, { maxLength: 100, size: "max" });
 
   const property = fc.asyncProperty(actionSequence, async (actions) => {
@@ -41,5 +42,12 @@ test("three devices and a reinstall converge and lose no review", async () => {
     }
   });
 
-  await fc.assert(property, { seed, numRuns, includeErrorInReport: true });
+  await fc.assert(property, {
+    seed,
+    numRuns,
+    includeErrorInReport: true,
+    // Shrinking can outlast the test's timeout, which would hide the failure that it started from.
+    interruptAfterTimeLimit: timeoutMs - 5000,
+    markInterruptAsFailure: true,
+  });
 });
