@@ -29,7 +29,7 @@ const TRAILING_GRAMMAR =
   /(?:,?\s(?:(?:n|v|vt|vi|adj|adv|prep|conj|pron|det)\.|adj|adv|[ABC][12]))+$/;
 /** Parentheses, brackets or a transcription. "big / large / huge" has no IPA symbol, so it is none. */
 const ANNOTATION =
-  /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/(?! [^/\u0250-\u02ffæðθ]*\/ [A-Za-z])[^/]+\/)/g;
+  /\s*(?:[(（]([^()（）]*)[)）]|\[[^[\]]*\]|(?:^|\s)\/(?! [^/\u0250-\u02ffæðθ]*\/ \p{L})[^/]+\/)/gu;
 const DECORATION =
   /^(?:[\s"“”„«»\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+|(?:[\s"“”«»,;\u2190-\u2bff\ufe0f\u200d]|[\u{1f000}-\u{1faff}])+$/gu;
 /** A capitalised one, such as "Enjoy!", is more likely the end of a chat answer. */

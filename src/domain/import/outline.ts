@@ -6,7 +6,7 @@ import type { OutlineNode, SourceLine } from "./types";
 const STYLE_RANKS = { plain: 10, numbered: 11, bulleted: 12 };
 const RANKS_PER_INDENT = 10;
 export const DETAIL_RANK = Number.MAX_SAFE_INTEGER;
-const HEADING_MARKER = /^(#{1,6})\s+/;
+export const HEADING_MARKER = /^(#{1,6})\s+/;
 const UNDERLINE = /^(?:={3,}|-{3,})\s*$/;
 /** Includes horizontal rules, and the `""` that is an empty row in a one-column CSV file. */
 const BLANK_LINE = /^[\s\-=*_~"]*$/;

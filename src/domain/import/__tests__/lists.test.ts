@@ -10,6 +10,10 @@ describe("a list gives each word its note", () => {
     ["parentheses", "1) candid (honest)\n2) put up with (accept)"],
     ["aligned columns", "candid        honest\nput up with   accept"],
     ["slashes", "candid / honest\nput up with / accept"],
+    [
+      "slashes below a title",
+      "My words\n1. **candid** (adj) / honest\n2. **put up with** / accept",
+    ],
     ["dot leaders", "candid......... honest\nput up with .... accept"],
     ["full-width numbers", "１．candid：honest\n２．put up with：accept"],
     ["IPA with spaces", "candid / ˈkæn dɪd / – honest\nput up with – accept"],
@@ -54,10 +58,18 @@ test("a word between two slashes is not a transcription", () => {
   expect(readTexts("big / large / huge\nblunt")).toEqual(["big", "large", "huge", "blunt"]);
 });
 
-test("a meaning with a slash stays the note of the word above it", () => {
-  const text = "1. **candid**\n   - honest / frank\n2. **blunt**\n   - direct / rude";
-
+test.each([
+  ["numbered word", "1. **candid**\n   - honest / frank\n2. **blunt**\n   - direct / rude"],
+  ["heading", "### candid\nhonest / frank\n\n### blunt\ndirect / rude"],
+])("a meaning with a slash stays the note of the %s above it", (_name, text) => {
   expect(readNotes(text)).toEqual({ candid: "honest / frank", blunt: "direct / rude" });
+});
+
+test("a list of slash pairs keeps a second slash in the note", () => {
+  expect(readNotes("blunt / прямой\nfrank / честный / открытый")).toEqual({
+    blunt: "прямой",
+    frank: "честный / открытый",
+  });
 });
 
 test("a slash in parentheses stays in the note", () => {
