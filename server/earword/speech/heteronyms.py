@@ -28,7 +28,7 @@ HABITUAL_USED = (
     r"|^(?!an? )((?!(is|are|was|were|be) )\w+ ){1,3}@ to\b"
 )
 PAST_READ = (
-    r"\b(who|has|have|had|hasn't|haven't|hadn't|is|are|was|were|be|been|well) @|'(s|ve) @"
+    r"\b(who|has|have|had|hasn't|haven't|hadn't|is|are|was|were|be|been|(?<!as )well) @|'(s|ve) @"
     r"|\b(have|has|had) (?!to )\w+ @|(^|[.,;] |\b(and|as|but|so|that|when) )(i|he|she) @"
     rf"|^(the|{POSSESSIVES}) \w+ @"
 )

@@ -26,6 +26,7 @@ def list_readings(text):
         ("Were you present at the time?", "P R EH1 Z AH0 N T"),
         ("Can you present the results?", "P R IH0 Z EH1 N T"),
         ("He is a well read man.", "R EH1 D"),
+        ("You might as well read it.", "R IY1 D"),
         ("Have you read that book?", "R EH1 D"),
         ("You don't have to read it.", "R IY1 D"),
         ("Can I read it?", "R IY1 D"),
